@@ -1,0 +1,36 @@
+import { sumBy } from 'es-toolkit';
+
+import type { AwardBatch, Classroom, Goal, OperationOfType } from '../types';
+
+function isAwardedSince(batch: AwardBatch, startedAt: string): boolean {
+  return Date.parse(batch.awardedAt) >= Date.parse(startedAt);
+}
+
+function getProgressPoints(classroom: Classroom, startedAt: string): number {
+  // The current goal's progress may include awards that are older than `recentBatches`.
+  if (classroom.goal && Date.parse(classroom.goal.startedAt) === Date.parse(startedAt)) {
+    return classroom.goal.progressPoints;
+  }
+  return sumBy(
+    classroom.recentBatches.filter((batch) => isAwardedSince(batch, startedAt)),
+    (batch) => batch.points * (batch.studentIds.length - batch.revokedStudentIds.length),
+  );
+}
+
+export function setGoal(classroom: Classroom, { goal }: OperationOfType<'set_goal'>): Classroom {
+  if (!goal) {
+    return { ...classroom, goal: null };
+  }
+  return {
+    ...classroom,
+    goal: { ...goal, progressPoints: getProgressPoints(classroom, goal.startedAt) },
+  };
+}
+
+/** Counts `awardCount` awards of `batch` towards `goal`. A negative `awardCount` removes them. */
+export function addGoalProgress(goal: Goal | null, batch: AwardBatch, awardCount: number): Goal | null {
+  if (!goal || !isAwardedSince(batch, goal.startedAt)) {
+    return goal;
+  }
+  return { ...goal, progressPoints: goal.progressPoints + batch.points * awardCount };
+}

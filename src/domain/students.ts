@@ -1,0 +1,63 @@
+import type { LocalDay } from './localDay';
+import type { Classroom, Group, Student } from './types';
+
+export type StudentOrder = 'name' | 'points' | 'group';
+
+const nicknameCollator = new Intl.Collator('en-GB', { sensitivity: 'base', numeric: true });
+
+function compareByNickname(first: Student, second: Student): number {
+  return nicknameCollator.compare(first.nickname, second.nickname) || first.sortOrder - second.sortOrder;
+}
+
+/**
+ * Returns a sorted copy of `students`. `points` orders by earned points, highest first; `group`
+ * follows the order of `groups`, with ungrouped students last. Ties are alphabetical.
+ */
+export function sortStudents(
+  students: readonly Student[],
+  order: StudentOrder,
+  groups: readonly Group[] = [],
+): Student[] {
+  const getSortKey = (student: Student): number => {
+    switch (order) {
+      case 'name':
+        return 0;
+      case 'points':
+        return -student.earnedPoints;
+      case 'group': {
+        const groupIndex = groups.findIndex((group) => group.id === student.groupId);
+        return groupIndex === -1 ? groups.length : groupIndex;
+      }
+    }
+  };
+  return [...students].sort(
+    (first, second) => getSortKey(first) - getSortKey(second) || compareByNickname(first, second),
+  );
+}
+
+/** Returns the unarchived students in alphabetical order. */
+export function getActiveStudents(classroom: Classroom): Student[] {
+  return sortStudents(
+    classroom.students.filter((student) => !student.archived),
+    'name',
+  );
+}
+
+export function getAbsentStudentIds(classroom: Classroom, localDate: string): Set<string> {
+  return new Set(
+    classroom.absences.filter((absence) => absence.localDate === localDate).map((absence) => absence.studentId),
+  );
+}
+
+export function getPresentStudents(classroom: Classroom, localDate: string): Student[] {
+  const absentStudentIds = getAbsentStudentIds(classroom, localDate);
+  return getActiveStudents(classroom).filter((student) => !absentStudentIds.has(student.id));
+}
+
+/** Returns the present students who have no individual award since `today` started. */
+export function getNotYetAwardedStudents(classroom: Classroom, today: LocalDay): Student[] {
+  return getPresentStudents(classroom, today.localDate).filter(
+    ({ lastIndividualAwardAt }) =>
+      lastIndividualAwardAt === null || Date.parse(lastIndividualAwardAt) < today.startTime,
+  );
+}
