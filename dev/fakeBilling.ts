@@ -1,0 +1,5 @@
+import type { Billing } from '@/services/billing/types';
+
+export function createFakeBilling(): Billing {
+  return {};
+}

@@ -1,0 +1,34 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+
+import { CREATURE_IMAGES } from '@/constants/creatureImages';
+import { useDesignTokens } from '@/context/AppearanceContext';
+import { parseAvatarId } from '@/domain/avatars';
+import { AVATAR_BACKGROUNDS, type ColorName } from '@/theme/colors';
+
+interface AvatarProps {
+  avatarId: string;
+  size?: number;
+  /** Grey and faded: an absent or deleted student, or an award that was taken back. */
+  muted?: boolean;
+  ringColor?: ColorName;
+  ringWidth?: number;
+}
+
+export function Avatar({ avatarId, size = 40, muted, ringColor, ringWidth = 2 }: AvatarProps): ReactNode {
+  const { colors } = useDesignTokens();
+  const { creature, colourIndex } = parseAvatarId(avatarId);
+
+  return (
+    <Image
+      source={CREATURE_IMAGES[creature][muted ? 'grey' : 'colour']}
+      accessibilityLabel=""
+      cachePolicy="memory"
+      style={[
+        { width: size, height: size, borderRadius: size / 2, backgroundColor: AVATAR_BACKGROUNDS[colourIndex] },
+        muted && { backgroundColor: colors.surfaceMuted, opacity: 0.45 },
+        ringColor && { borderColor: colors[ringColor], borderWidth: ringWidth },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog as PaperDialog } from 'react-native-paper';
+
+import { useDesignTokens } from '@/context/AppearanceContext';
+import { radius } from '@/theme/radius';
+import { spacing } from '@/theme/spacing';
+
+import { AppText } from './AppText';
+
+export interface DialogProps extends PropsWithChildren {
+  title: string;
+  message?: string;
+  /** Buttons, stacked with the main one first. */
+  actions: ReactNode;
+  /** Without it, only an action closes the dialog. */
+  onClose?: () => void;
+}
+
+/** A dialog that is open while it is mounted. The `Modal` holds the focus and handles Escape and Android Back. */
+export function Dialog({ title, message, actions, onClose, children }: DialogProps): ReactNode {
+  const { colors } = useDesignTokens();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={() => onClose?.()}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <PaperDialog
+            visible
+            dismissable={Boolean(onClose)}
+            onDismiss={onClose}
+            style={[styles.dialog, { backgroundColor: colors.surface }]}
+          >
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scrollView}
+              contentContainerStyle={styles.content}
+            >
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+              {message && <AppText color="textSecondary">{message}</AppText>}
+              {children}
+              <View style={styles.actions}>{actions}</View>
+            </ScrollView>
+          </PaperDialog>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dialog: { alignSelf: 'center', width: '90%', maxWidth: 420, maxHeight: '90%', borderRadius: radius.xl },
+  // Cancels the margin that Paper gives a dialog's first child.
+  scrollView: { marginTop: 0 },
+  content: { gap: spacing.compact, padding: spacing.lg },
+  actions: { gap: spacing.sm, marginTop: spacing.sm },
+});

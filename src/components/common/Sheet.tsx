@@ -1,0 +1,119 @@
+import { useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useDesignTokens } from '@/context/AppearanceContext';
+import { useDialogLabel } from '@/hooks/useDialogLabel';
+import { radius } from '@/theme/radius';
+import { spacing } from '@/theme/spacing';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export const SHEET_MAX_WIDTH = 560;
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** Replaces the title row. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** False when `children` is a list from react-native-actions-sheet, which then gets the full height. */
+  scrollable?: boolean;
+  /** Return false to keep the sheet open, for example to ask about unsaved text. */
+  canClose?: () => boolean;
+  onClose: () => void;
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. Unmounting removes it at once, so no animation delays the
+ * next tap. iOS presents one modal per parent: render a dialog that opens over a sheet among its `children`.
+ */
+export function Sheet({
+  title,
+  subtitle,
+  header,
+  footer,
+  scrollable = true,
+  canClose = () => true,
+  onClose,
+  children,
+}: SheetProps): ReactNode {
+  const { colors, reducedMotion } = useDesignTokens();
+  const sheetRef = useRef<ActionSheetRef>(null);
+  const labelRef = useDialogLabel(title);
+  const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height - insets.top - insets.bottom - spacing.xxl;
+
+  useLayoutEffect(() => sheetRef.current?.show(), []);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      animated={!reducedMotion}
+      drawUnderStatusBar={false}
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={1}
+      backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
+      containerStyle={{ ...styles.sheet, backgroundColor: colors.background }}
+      indicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
+      onRequestClose={canClose}
+      onClose={onClose}
+    >
+      <View
+        ref={labelRef}
+        onAccessibilityEscape={() => canClose() && onClose()}
+        style={[styles.body, scrollable ? { maxHeight } : { height: maxHeight }]}
+      >
+        <View style={styles.header}>
+          {header ?? (
+            <>
+              <View style={styles.titles}>
+                <AppText role="heading" variant="title">
+                  {title}
+                </AppText>
+                {subtitle && (
+                  <AppText variant="caption" color="textSecondary">
+                    {subtitle}
+                  </AppText>
+                )}
+              </View>
+              <IconButton
+                icon="close"
+                label="Close"
+                fill="surfaceMuted"
+                onPress={() => canClose() && sheetRef.current?.hide()}
+              />
+            </>
+          )}
+        </View>
+        {scrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </ActionSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { maxWidth: SHEET_MAX_WIDTH, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
+  handle: { width: 36, height: 4, marginTop: spacing.sm, opacity: 0.5 },
+  body: { flexShrink: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  titles: { flex: 1 },
+  content: { gap: spacing.md, padding: spacing.md, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.sm },
+});

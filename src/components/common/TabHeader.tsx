@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/spacing';
+
+import { AppText } from './AppText';
+
+interface TabHeaderProps {
+  title: string;
+  action?: ReactNode;
+}
+
+export function TabHeader({ title, action }: TabHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+        {title}
+      </AppText>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    minHeight: 56,
+  },
+});

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function TrialBanner(_props: { compact?: boolean }): ReactNode {
+  return null;
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+
+import { useDesignTokens } from '@/context/AppearanceContext';
+import { useSession } from '@/hooks/useSession';
+import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
+import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen';
+import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { SignUpScreen } from '@/screens/auth/SignUpScreen';
+import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
+
+import { CLASSROOM_SCREENS } from './classroomScreens';
+import { RootLayout } from './RootLayout';
+import { Stack } from './stack';
+import { TabNavigator } from './TabNavigator';
+import { TEACHER_SCREENS } from './teacherScreens';
+
+export function RootNavigator(): ReactNode {
+  const { reducedMotion } = useDesignTokens();
+  const isSignedOut = useSession().status === 'signedOut';
+
+  return (
+    <Stack.Navigator
+      // Opens a link, such as an invitation, after the sign-in that interrupted it.
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
+      layout={({ state, children }) => <RootLayout state={state}>{children}</RootLayout>}
+    >
+      {isSignedOut ? (
+        <>
+          <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />
+          <Stack.Screen name="SignUp" component={SignUpScreen} options={{ title: 'Sign up' }} />
+          <Stack.Screen
+            name="ForgotPassword"
+            component={ForgotPasswordScreen}
+            options={{ title: 'Forgotten password' }}
+          />
+        </>
+      ) : (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {CLASSROOM_SCREENS}
+          {TEACHER_SCREENS}
+        </>
+      )}
+      <Stack.Group navigationKey={isSignedOut ? 'signedOut' : 'signedIn'}>
+        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} options={{ title: 'Reset password' }} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: 'Privacy' }} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { ClassesScreen } from '@/screens/classes/ClassesScreen';
+import { AllClassroomsScreen } from '@/screens/ranking/AllClassroomsScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { ToolsScreen } from '@/screens/tools/ToolsScreen';
+
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+import { TABS } from './tabs';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_SCREENS = {
+  Classes: ClassesScreen,
+  Tools: ToolsScreen,
+  AllClassrooms: AllClassroomsScreen,
+  Settings: SettingsScreen,
+};
+
+export function TabNavigator(): ReactNode {
+  const isWideLayout = useIsWideLayout();
+
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => !isWideLayout && <TabBar {...props} />}>
+      {TABS.map(({ name, label }) => (
+        <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} options={{ title: label }} />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Microphone } from './types';
+
+export function createMicrophone(): Microphone {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SoundPlayer } from './types';
+
+export function createSoundPlayer(): SoundPlayer {
+  return {};
+}

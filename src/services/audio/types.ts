@@ -1,0 +1,2 @@
+export type SoundPlayer = object;
+export type Microphone = object;

@@ -1,0 +1,5 @@
+import type { Notifications } from './types';
+
+export function createNotifications(): Notifications {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Printer } from './types';
+
+export function createPrinter(): Printer {
+  return {};
+}
