@@ -1,0 +1,19 @@
+import { formatCount } from './formatCount';
+import type { Entitlement } from './types';
+
+export type Plan = Extract<Entitlement, 'monthly' | 'yearly'>;
+
+export function isSubscription(entitlement: Entitlement): entitlement is Plan {
+  return entitlement === 'monthly' || entitlement === 'yearly';
+}
+
+/** Words the state of a teacher without a subscription, as one sentence in two parts. */
+export function describeAccess(
+  entitlement: Entitlement,
+  trialDaysLeft: number,
+): { emphasis: string; remainder: string } {
+  if (trialDaysLeft > 0) {
+    return { emphasis: `${formatCount(trialDaysLeft, 'day')} left`, remainder: ' in your trial' };
+  }
+  return { emphasis: entitlement === 'trial' ? 'Your trial has ended' : 'Your plan has ended', remainder: '' };
+}
