@@ -1,1 +1,2 @@
 export type Billing = object;
+export type BillingDependencies = object;
