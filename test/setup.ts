@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
@@ -8,5 +10,24 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes: Uint8Array) => jest.requireActual('node:crypto').randomFillSync(bytes),
+}));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
+// The real `createURL` reads the scheme from the native app's manifest.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path: string) => `tallywood://${path.replace(/^\//, '')}`,
+}));
 
 setUpTests();
+
+// By default a query notifies from a timer, which fires after the `act` scope that caused it.
+notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
+
+// The first test of a file also loads the app's modules.
+jest.setTimeout(60_000);
+
+beforeEach(() => AsyncStorage.clear());

@@ -32,7 +32,8 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
   );
   const [queryClient] = useState(createQueryClient);
   const [serverEventListeners] = useState(() => new Set<(event: ServerEvent) => void>());
-  const { status, connection } = useStore(sessionStore.state);
+  const sessionState = useStore(sessionStore.state);
+  const { status, connection } = sessionState;
 
   useEffect(() => {
     const restoreSession = (): void => void sessionStore.restoreSession();
@@ -60,8 +61,8 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
   }, [connection, serverEventListeners, services, status]);
 
   const value = useMemo(
-    () => ({ status, connection, sessionStore, serverEventListeners }),
-    [connection, serverEventListeners, sessionStore, status],
+    () => ({ ...sessionState, sessionStore, serverEventListeners }),
+    [serverEventListeners, sessionState, sessionStore],
   );
 
   return (

@@ -1,12 +1,11 @@
 import type { LocalDay } from './localDay';
+import { compareNames } from './text';
 import type { Classroom, Group, Student } from './types';
 
 export type StudentOrder = 'name' | 'points' | 'group';
 
-const nicknameCollator = new Intl.Collator('en-GB', { sensitivity: 'base', numeric: true });
-
 function compareByNickname(first: Student, second: Student): number {
-  return nicknameCollator.compare(first.nickname, second.nickname) || first.sortOrder - second.sortOrder;
+  return compareNames(first.nickname, second.nickname) || first.sortOrder - second.sortOrder;
 }
 
 /**

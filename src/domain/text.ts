@@ -4,6 +4,13 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 // emoji and Persian text depend on them.
 const INVISIBLE_CHARACTERS = /[\p{Cc}\p{Cs}\u200B\u2060]/gu;
 
+const nameCollator = new Intl.Collator('en-GB', { sensitivity: 'base', numeric: true });
+
+/** Orders names ignoring case and accents, with "4B" before "10A". */
+export function compareNames(first: string, second: string): number {
+  return nameCollator.compare(first, second);
+}
+
 /** Counts user-perceived characters (graphemes), as the server does. */
 export function countCharacters(text: string): number {
   return countGraphemes(text);

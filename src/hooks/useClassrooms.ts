@@ -1,10 +1,15 @@
+import { useMemo } from 'react';
+
+import { compareNames } from '@/domain/text';
 import type { Classroom } from '@/domain/types';
 
 import { useTeacherState } from './useTeacherState';
 
-const NO_CLASSROOMS: Classroom[] = [];
-
-/** Returns the classes that the teacher owns or co-teaches, with queued operations applied. */
+/** Returns the classes that the teacher owns or co-teaches, by name, with the queue applied. */
 export function useClassrooms(): Classroom[] {
-  return useTeacherState((state) => state.data.classrooms) ?? NO_CLASSROOMS;
+  const classrooms = useTeacherState((state) => state.data.classrooms);
+  return useMemo(
+    () => [...(classrooms ?? [])].sort((first, second) => compareNames(first.name, second.name)),
+    [classrooms],
+  );
 }

@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApiClient } from '@/api/client';
 import { rethrowUnlessRequestError } from '@/api/errors';
 import { fetchChanges } from '@/api/sync';
+import type { Teacher } from '@/domain/types';
 import type { ConnectionServices } from '@/services/connectionTypes';
 import { TeacherStorage } from '@/store/teacherStorage';
 import { TeacherStore } from '@/store/teacherStore';
@@ -26,6 +27,8 @@ export interface SessionState {
   status: SessionStatus;
   /** Set while `status` is `signedIn` or `expired`. An expired connection's engine is stopped. */
   connection: Connection | null;
+  /** The teacher of the previous connection, for screens that unmount just after sign-out. */
+  previousTeacher?: Teacher;
 }
 
 export interface SessionDependencies extends Omit<ConnectionServices, 'createSocket'> {
@@ -114,8 +117,13 @@ export class SessionStore {
   }
 
   private activate(connection: Connection | null): void {
-    this.state.getState().connection?.engine.stop();
-    this.state.setState({ status: connection ? 'signedIn' : 'signedOut', connection });
+    const previousConnection = this.state.getState().connection;
+    previousConnection?.engine.stop();
+    this.state.setState({
+      status: connection ? 'signedIn' : 'signedOut',
+      connection,
+      previousTeacher: previousConnection?.store.state.getState().data.teacher,
+    });
   }
 
   private expireToken(token: string): void {
