@@ -63,3 +63,8 @@ const ICONS_BY_NAME = new Map<string, CatalogueIcon>(
 export function getCatalogueIcon(name: string): CatalogueIcon {
   return ICONS_BY_NAME.get(name) ?? DEFAULT_ICON;
 }
+
+/** Returns the first of `icons` that none of `entities` has, as the default for a new behaviour or reward. */
+export function getUnusedIconName(icons: readonly CatalogueIcon[], entities: readonly { icon: string }[]): IconName {
+  return (icons.find(({ name }) => entities.every(({ icon }) => icon !== name)) ?? icons[0] ?? DEFAULT_ICON).name;
+}

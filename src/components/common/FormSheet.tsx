@@ -1,0 +1,67 @@
+import { Formik, type FormikProps, type FormikValues } from 'formik';
+import { useState, type ReactNode } from 'react';
+import type { Schema } from 'yup';
+
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { DiscardDialog } from './DiscardDialog';
+import { Sheet } from './Sheet';
+
+interface FormSheetProps<Values, Output> {
+  title: string;
+  subtitle?: string;
+  initialValues: Values;
+  schema: Schema<Output>;
+  submitLabel?: string;
+  /** A button before the submit button, such as Archive. */
+  secondaryAction?: ReactNode;
+  /** Receives the values as `schema` casts them. `onClose` is called after it. */
+  onSubmit: (output: Output) => void;
+  onClose: () => void;
+  children: ReactNode | ((form: FormikProps<Values>) => ReactNode);
+}
+
+/** A Formik form in a `Sheet`, which asks before it discards changes. */
+export function FormSheet<Values extends FormikValues, Output>({
+  title,
+  subtitle,
+  initialValues,
+  schema,
+  submitLabel = 'Save',
+  secondaryAction,
+  onSubmit,
+  onClose,
+  children,
+}: FormSheetProps<Values, Output>): ReactNode {
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  const submitValues = (values: Values): void => {
+    onSubmit(schema.cast(values));
+    onClose();
+  };
+
+  return (
+    <Formik initialValues={initialValues} validationSchema={schema} onSubmit={submitValues}>
+      {(form) => (
+        <Sheet
+          title={title}
+          subtitle={subtitle}
+          canClose={() => {
+            setIsConfirmingDiscard(form.dirty);
+            return !form.dirty;
+          }}
+          onClose={onClose}
+          footer={
+            <ButtonRow>
+              {secondaryAction}
+              <Button grow label={submitLabel} loading={form.isSubmitting} onPress={form.submitForm} />
+            </ButtonRow>
+          }
+        >
+          {typeof children === 'function' ? children(form) : children}
+          {isConfirmingDiscard && <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />}
+        </Sheet>
+      )}
+    </Formik>
+  );
+}
