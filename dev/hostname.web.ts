@@ -1,0 +1,3 @@
+export function getDevHostname(): string {
+  return window.location.hostname;
+}
