@@ -1,3 +1,16 @@
+import type { SoundChoice } from '@/constants/sounds';
+
 export function createFakeNotifications() {
-  return {};
+  const notifications = {
+    isAllowed: true,
+    scheduledTimeUp: null as { deadline: number; sound: SoundChoice } | null,
+    async scheduleTimeUp(deadline: number, sound: SoundChoice) {
+      if (notifications.isAllowed) notifications.scheduledTimeUp = { deadline, sound };
+      return notifications.isAllowed;
+    },
+    async cancelTimeUp() {
+      notifications.scheduledTimeUp = null;
+    },
+  };
+  return notifications;
 }
