@@ -38,7 +38,7 @@ async function printDocument({ title, html }: PrintDocument): Promise<void> {
 
   const frameWindow = frame.contentWindow;
   if (!frameWindow) throw new Error('The print frame has no contentWindow');
-  await Promise.all([...frameWindow.document.fonts].map((font) => font.load()));
+  await frameWindow.document.fonts.ready;
 
   // Browsers name a saved PDF after the top-level page.
   const appTitle = document.title;
