@@ -1,20 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { AVATAR_COLOUR_NAMES, CREATURES } from '@/constants/avatars';
+import { DEFAULT_BEHAVIOUR_PRESET } from '@/constants/behaviourPresets';
 import { formatAvatarId } from '@/domain/avatars';
 import type { Classroom, OperationInput } from '@/domain/types';
 import { ACCENT_NAMES } from '@/theme/accents';
 
 import type { TeacherAccount } from './teacherAccount';
-
-const BEHAVIOURS = [
-  { name: 'Kindness', points: 2, icon: 'heart' },
-  { name: 'Listening', points: 1, icon: 'ear' },
-  { name: 'Teamwork', points: 2, icon: 'people' },
-  { name: 'Great effort', points: 3, icon: 'rocket' },
-  { name: 'Bright idea', points: 2, icon: 'bulb' },
-  { name: 'Tidying up', points: 1, icon: 'sparkles' },
-];
 
 export interface ClassroomPlan {
   name?: string;
@@ -34,7 +26,7 @@ export async function createClassroom(teacher: TeacherAccount, plan: ClassroomPl
   const classId = randomUUID();
   const operations: OperationInput[] = [{ type: 'create_classroom', classId, name }];
 
-  for (const behaviour of BEHAVIOURS) {
+  for (const behaviour of DEFAULT_BEHAVIOUR_PRESET.behaviours) {
     operations.push({ type: 'create_behaviour', classId, behaviourId: randomUUID(), ...behaviour });
   }
   for (const reward of rewards) {
