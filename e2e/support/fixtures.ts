@@ -24,6 +24,7 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures, { server: TestServer }>({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern.
     async ({}, provide) => {
       const server = await startTestServer();
       await provide(server);
