@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import { AvatarStack } from '@/components/common/AvatarStack';
+import { Banner } from '@/components/common/Banner';
+import { Sheet } from '@/components/common/Sheet';
+import { formatRecipients, type AwardRecipients } from '@/domain/awards';
+import { formatCount } from '@/domain/formatCount';
+import { getDeficit } from '@/domain/points';
+
+import { AwardSheetHeader } from './AwardSheetHeader';
+import { BehaviourPicker, type BehaviourPickerProps } from './BehaviourPicker';
+
+interface AwardSheetProps extends Pick<BehaviourPickerProps, 'classroom' | 'onPick' | 'onClose'> {
+  recipients: AwardRecipients;
+  /** The absent students that `recipients` leaves out. */
+  absentCount?: number;
+  footer?: ReactNode;
+}
+
+/** Asks which behaviour to award to `recipients`. Pass the answer to `awardPoints` from `useAwardPoints`. */
+export function AwardSheet({ recipients, absentCount = 0, footer, ...pickerProps }: AwardSheetProps): ReactNode {
+  const { classroom, onClose } = pickerProps;
+  const { students, scope } = recipients;
+  const isIndividual = scope === 'student' && students.length === 1;
+  const student = isIndividual ? classroom.students.find(({ id }) => id === students[0]?.id) : undefined;
+  const group = classroom.groups.find(({ id }) => id === student?.groupId);
+  const deficit = student ? getDeficit(student) : 0;
+  const recipientText = `Points for ${students.length > 1 ? 'each of ' : ''}${formatCount(students.length, 'student')}`;
+
+  return (
+    <Sheet
+      title={formatRecipients(recipients)}
+      subtitle={absentCount > 0 ? `${recipientText} · ${absentCount} away` : recipientText}
+      header={student && <AwardSheetHeader student={student} group={group} />}
+      footer={footer}
+      onClose={onClose}
+    >
+      {!student && <AvatarStack showRemainder students={students} maxCount={7} ringColor="background" />}
+      {deficit > 0 && (
+        <Banner
+          tone="warning"
+          icon="information-circle-outline"
+          title={`The next ${formatCount(deficit, 'point')} will make up for a reward`}
+          message="An award was taken back after it was spent."
+        />
+      )}
+      <BehaviourPicker {...pickerProps} />
+    </Sheet>
+  );
+}

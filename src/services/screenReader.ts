@@ -1,0 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
+export function announceMessage(message: string): void {
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+}
