@@ -1,0 +1,62 @@
+use std::time::Duration;
+
+use anyhow::Context;
+use sqlx::{Connection, PgConnection, PgPool, postgres::PgPoolOptions};
+use tokio::time::timeout;
+
+use crate::config::Config;
+
+const CONNECT_TIMEOUT: Duration = Duration::from_secs(10);
+/// A connection that was used more recently than this is handed out without a ping.
+const IDLE_DURATION_BEFORE_PING: Duration = Duration::from_secs(1);
+
+pub const BEGIN_SNAPSHOT: &str = "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY";
+
+/// Migrates the database and returns a pool for it.
+pub async fn connect_database(config: &Config) -> anyhow::Result<PgPool> {
+    // A direct connection reports the cause of a failure, where the pool reports only its timeout.
+    let mut connection = timeout(
+        CONNECT_TIMEOUT,
+        PgConnection::connect_with(&config.database),
+    )
+    .await
+    .context("connecting to DATABASE_URL timed out")?
+    .context("cannot connect to DATABASE_URL")?;
+    sqlx::migrate!()
+        .run(&mut connection)
+        .await
+        .context("cannot migrate the database at DATABASE_URL")?;
+    connection.close().await?;
+
+    Ok(PgPoolOptions::new()
+        .max_connections(config.database_pool_size)
+        .acquire_timeout(CONNECT_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > IDLE_DURATION_BEFORE_PING {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
+        .connect_lazy_with(config.database.clone()))
+}
+
+/// Returns the first two characters of the SQLSTATE, if PostgreSQL reported the error.
+pub fn get_sqlstate_class(error: &sqlx::Error) -> Option<String> {
+    let sqlstate = error.as_database_error()?.code()?;
+    sqlstate.get(..2).map(str::to_owned)
+}
+
+/// Describes an error for the log. PostgreSQL's own message is omitted, because it can quote values.
+pub fn describe_database_error(error: &sqlx::Error) -> String {
+    match error.as_database_error() {
+        Some(error) => format!(
+            "SQLSTATE {}, constraint {}",
+            error.code().unwrap_or_default(),
+            error.constraint().unwrap_or("none")
+        ),
+        None => error.to_string(),
+    }
+}
