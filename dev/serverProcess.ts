@@ -25,7 +25,7 @@ export async function startServer(options: ServerOptions): Promise<ServerProcess
   const child = spawn(options.binaryPath, {
     stdio: ['ignore', 'inherit', 'inherit'],
     env: {
-      RUST_LOG: 'warn',
+      LOG_LEVEL: 'warn',
       ...process.env,
       DATABASE_URL: options.databaseUrl,
       LISTEN_ADDRESS: options.listenAddress,
