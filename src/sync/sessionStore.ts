@@ -1,4 +1,4 @@
-import type { AxiosInstance } from 'axios';
+import { type AxiosInstance, isAxiosError } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createApiClient } from '@/api/client';
@@ -47,21 +47,15 @@ export class SessionStore {
 
   /** Adopts the stored session: at start-up, and after another tab signs in or out. */
   async restoreSession(): Promise<void> {
-    const session = await this.dependencies.tokenStorage.loadSession();
-    if (!session) {
-      await this.closeSession();
-      return;
-    }
-    const store = await this.openStore(session.teacherId);
-    if (store) {
-      this.activate(this.createConnection(store, session.token));
-      return;
-    }
-    // The iOS keychain outlives a reinstall, which deletes the teacher's stored data.
-    await this.signIn(session.token).catch((error: unknown) => {
+    try {
+      await this.openStoredSession();
+    } catch (error) {
+      // Nothing is erased, so the teacher's queue is still there after the next sign-in.
       this.activate(null);
-      rethrowUnlessRequestError(error);
-    });
+      if (!isAxiosError(error)) {
+        console.warn('The stored session could not be read', error);
+      }
+    }
   }
 
   /** Resolves once the teacher is known. Rejects, changing nothing, if the server cannot be asked. */
@@ -84,6 +78,19 @@ export class SessionStore {
     const { connection } = this.state.getState();
     connection?.apiClient.post('/auth/logout').catch(rethrowUnlessRequestError);
     await Promise.all([this.dependencies.tokenStorage.deleteSession(), this.closeSession()]);
+  }
+
+  private async openStoredSession(): Promise<void> {
+    const session = await this.dependencies.tokenStorage.loadSession();
+    if (!session) {
+      return this.closeSession();
+    }
+    const store = await this.openStore(session.teacherId);
+    if (!store) {
+      // The iOS keychain outlives a reinstall, which deletes the teacher's stored data.
+      return this.signIn(session.token);
+    }
+    this.activate(this.createConnection(store, session.token));
   }
 
   private async closeSession(): Promise<void> {
