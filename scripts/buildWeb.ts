@@ -10,7 +10,7 @@ import { buildDisplayPage } from './buildDisplayPage';
 const COMPRESSIBLE_FILE_PATTERN = /\.(html|js|css|json|svg|ttf|wav)$/;
 const MAX_PRECACHED_FILE_BYTES = 10_000_000;
 
-async function generateServiceWorker(webDirectory: string): Promise<void> {
+export async function generateServiceWorker(webDirectory: string): Promise<void> {
   const { warnings } = await generateSW({
     swDest: path.join(webDirectory, 'service-worker.js'),
     globDirectory: webDirectory,

@@ -20,7 +20,7 @@ export function EmptyState({ illustration, title, message, compact, children }: 
   return (
     <View style={styles.container}>
       <Illustration name={illustration} width={compact ? 176 : 296} style={styles.illustration} />
-      <AppText role="heading" aria-level={2} variant={compact ? 'title' : 'headline'} align="center">
+      <AppText role="heading" aria-level={compact ? 2 : 1} variant={compact ? 'title' : 'headline'} align="center">
         {title}
       </AppText>
       <AppText color="textSecondary" align="center" style={styles.message}>
