@@ -1,7 +1,7 @@
-import { orderBy, sumBy } from 'es-toolkit';
+import { orderBy, sumBy, upperFirst } from 'es-toolkit';
 
-import type { DateRange } from './dates';
-import type { StatsPeriod } from './statsRange';
+import { formatLocalDate, type DateRange } from './dates';
+import type { StatsPeriod, StatsRange } from './statsRange';
 import { getActiveStudents } from './students';
 import type { Behaviour, Classroom, Stats, Student } from './types';
 
@@ -37,4 +37,20 @@ export function getStudentTotals(classroom: Classroom, byStudent: Stats['byStude
 /** A period without a start begins on its first day with points. `byDay` is in date order. */
 export function resolveDateRange({ from, to }: StatsPeriod, byDay: Stats['byDay']): DateRange {
   return { from: from ?? byDay[0]?.date ?? to, to };
+}
+
+interface Comparison {
+  range: StatsRange;
+  /** The first day of the range. */
+  from: string;
+  points: number;
+  previousPoints: number | null;
+}
+
+/** The range is still running while the previous one is complete, so a lower total is not called a fall. */
+export function describeComparison({ range, from, points, previousPoints }: Comparison): string {
+  if (previousPoints === null) return `Since ${formatLocalDate(from, 'd MMM yyyy')}`;
+  const previousRange = range === 'this-week' ? 'last week' : 'the 4 weeks before';
+  if (points > previousPoints) return `${points - previousPoints} more than ${previousRange}`;
+  return `${upperFirst(previousRange)}: ${previousPoints}`;
 }

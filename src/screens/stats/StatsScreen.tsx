@@ -1,5 +1,65 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-export function StatsScreen(): ReactNode {
-  return null;
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { ListGroup } from '@/components/common/ListGroup';
+import { Screen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { ExportRow } from '@/components/reports/ExportRow';
+import type { StatsRange } from '@/domain/statsRange';
+import { getActiveStudents } from '@/domain/students';
+import { useStats } from '@/hooks/useStats';
+import type { ClassroomScreenProps } from '@/navigation/routes';
+
+import { NotYetTodayCard } from './NotYetTodayCard';
+import { PrintAllReportsRow } from './PrintAllReportsRow';
+import { QueryStatus } from './QueryStatus';
+import { RangeControl } from './RangeControl';
+import { StatsFigures, type StatsDimension } from './StatsFigures';
+
+export function StatsScreen({ classroom, navigation }: ClassroomScreenProps<'Stats'>): ReactNode {
+  const [range, setRange] = useState<StatsRange>('this-week');
+  const [dimension, setDimension] = useState<StatsDimension>('day');
+  const query = useStats(classroom, range);
+  const classId = classroom.id;
+  const header = <ScreenHeader title="Stats" subtitle={classroom.name} />;
+
+  if (getActiveStudents(classroom).length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          illustration="emptyStats"
+          title="Nothing to count yet"
+          message="Add your students and give some points. You’ll see what you notice most, and when."
+        >
+          <Button icon="add" label="Add students" onPress={() => navigation.navigate('AddStudents', { classId })} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen width="wide" header={header}>
+      <RangeControl range={range} onChange={setRange} />
+      <QueryStatus query={query} skeletonHeights={[122, 36, 336]} />
+      {query.result && (
+        <StatsFigures
+          classroom={classroom}
+          range={range}
+          result={query.result}
+          dimension={dimension}
+          onDimensionChange={setDimension}
+          onStudentSelect={(studentId) => navigation.navigate('StudentReport', { classId, studentId, range })}
+        />
+      )}
+      <NotYetTodayCard
+        classroom={classroom}
+        onPress={() => navigation.popTo('Board', { classId, filter: 'not-yet-today' })}
+      />
+      <ListGroup>
+        <PrintAllReportsRow classroom={classroom} range={range} />
+        <ExportRow classroom={classroom} />
+      </ListGroup>
+    </Screen>
+  );
 }
