@@ -50,7 +50,9 @@ export function buildDocument({ title, format, assets, styles, pages }: Document
     .page { width: ${width}px; height: ${height}px; }
   `;
   const styleElement = new Html(`<style>${[...fontFaces, BASE_STYLES, pageStyles, styles].join('\n')}</style>`);
-  const symbols = Object.entries(assets.images).map(([name, svg]) => html`<symbol id="${name}">${new Html(svg)}</symbol>`);
+  const symbols = Object.entries(assets.images).map(
+    ([name, svg]) => html`<symbol id="${name}">${new Html(svg)}</symbol>`,
+  );
 
   const { markup } = html`<!doctype html>
     <html lang="en-GB">

@@ -13,7 +13,11 @@ import { StudentReportView } from './StudentReportView';
 
 const TITLE = 'Student report';
 
-export function StudentReportScreen({ classroom, route, navigation }: ClassroomScreenProps<'StudentReport'>): ReactNode {
+export function StudentReportScreen({
+  classroom,
+  route,
+  navigation,
+}: ClassroomScreenProps<'StudentReport'>): ReactNode {
   const students = getActiveStudents(classroom);
   const studentIndex = students.findIndex(({ id }) => id === route.params.studentId);
   const student = students[studentIndex];
