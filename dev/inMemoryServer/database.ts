@@ -91,8 +91,7 @@ export class Database {
     const result: OperationResult = {
       clientId,
       status: refusal ? 'rejected' : 'applied',
-      code: refusal?.code ?? null,
-      limitName: refusal?.limitName ?? null,
+      ...refusal,
     };
     this.results.set(clientId, result);
     return result;

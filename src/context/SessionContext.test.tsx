@@ -32,7 +32,7 @@ async function renderSignedInHook(useHook, teacher = buildTeacher()) {
       </SessionProvider>
     </ServicesContext>
   );
-  return { server, ...(await renderHookAsync(useHook, { wrapper })) };
+  return { server, services, ...(await renderHookAsync(useHook, { wrapper })) };
 }
 
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -90,4 +90,12 @@ test('signing out clears the results of queries', async () => {
   await act(() => result.current.signOut());
 
   expect(result.current.queryClient.getQueryData(['stats'])).toBeUndefined();
+});
+
+test('signing out deletes printed files', async () => {
+  const { result, services } = await renderSignedInHook(useSession);
+
+  await act(() => result.current.signOut());
+
+  expect(services.printer.deleteFiles).toHaveBeenCalledTimes(1);
 });

@@ -41,14 +41,16 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
     return services.tokenStorage.subscribe(restoreSession);
   }, [services, sessionStore]);
 
+  // Query results and printed files belong to the teacher whose session has just ended.
   useEffect(
     () =>
       sessionStore.state.subscribe((state, { connection: previousConnection }) => {
         if (previousConnection && previousConnection.store !== state.connection?.store) {
           queryClient.clear();
+          services.printer.deleteFiles();
         }
       }),
-    [queryClient, sessionStore],
+    [queryClient, services, sessionStore],
   );
 
   useEffect(() => {
