@@ -1,6 +1,8 @@
 import { formatCount } from './formatCount';
 import type { Entitlement } from './types';
 
+export const TRIAL_LENGTH_DAYS = 14;
+
 export type Plan = Extract<Entitlement, 'monthly' | 'yearly'>;
 
 export function isSubscription(entitlement: Entitlement): entitlement is Plan {

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Illustration } from '@/components/common/Illustration';
+import type { IllustrationName } from '@/constants/illustrations';
+
+export function FormPicture({ name }: { name: IllustrationName }): ReactNode {
+  return <Illustration name={name} width={256} style={styles.picture} />;
+}
+
+const styles = StyleSheet.create({
+  picture: { alignSelf: 'center' },
+});

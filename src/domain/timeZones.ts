@@ -1,0 +1,58 @@
+import rawTimeZones from '@vvo/tzdb/raw-time-zones.json';
+import { deburr } from 'es-toolkit';
+
+export const FALLBACK_TIME_ZONE = 'UTC';
+
+export interface TimeZoneOption {
+  /** The IANA name. */
+  name: string;
+  city: string;
+  description: string;
+  /** Every IANA name, current or deprecated, of this country with the same clock. */
+  aliases: string[];
+  mainCities: string[];
+}
+
+/** "America/New_York" becomes "New York". */
+export function getTimeZoneCity(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+const TIME_ZONE_OPTIONS: TimeZoneOption[] = [
+  ...rawTimeZones.map(({ name, countryName, alternativeName, group, mainCities }) => ({
+    name,
+    city: getTimeZoneCity(name),
+    description: `${countryName} · ${alternativeName}`,
+    aliases: [name, ...group],
+    mainCities,
+  })),
+  {
+    name: FALLBACK_TIME_ZONE,
+    city: 'UTC',
+    description: 'Coordinated Universal Time',
+    aliases: ['UTC', 'Etc/UTC', 'GMT', 'Etc/GMT'],
+    mainCities: [],
+  },
+].sort((first, second) => (first.city < second.city ? -1 : 1));
+
+export function findTimeZoneOption(timeZone: string): TimeZoneOption | undefined {
+  return TIME_ZONE_OPTIONS.find((option) => option.aliases.includes(timeZone));
+}
+
+function splitIntoWords(text: string): string[] {
+  return deburr(text)
+    .toLowerCase()
+    .split(/[\s/_·,.'’-]+/)
+    .filter(Boolean);
+}
+
+/** Returns the zones in which each word of `query` starts a word of a city, country or zone name. */
+export function searchTimeZones(query: string): TimeZoneOption[] {
+  const queryWords = splitIntoWords(query);
+  if (queryWords.length === 0) return TIME_ZONE_OPTIONS;
+
+  return TIME_ZONE_OPTIONS.filter(({ description, aliases, mainCities }) => {
+    const words = splitIntoWords([description, ...aliases, ...mainCities].join(' '));
+    return queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)));
+  });
+}
