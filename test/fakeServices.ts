@@ -1,7 +1,7 @@
+import { createServerBilling } from '@/services/billing/serverBilling';
+import { createSocketPush } from '@/services/push/socketPush';
 import type { Services } from '@/services/types';
 
-import { createFakeBilling } from '../dev/fakeBilling';
-import { createFakePush } from '../dev/fakePush';
 import type { InMemoryServer } from '../dev/inMemoryServer/InMemoryServer';
 import { createFakeMicrophone } from './fakes/microphone';
 import { createFakeNotifications } from './fakes/notifications';
@@ -19,7 +19,7 @@ export function createFakeServices(server: InMemoryServer) {
     microphone: createFakeMicrophone(),
     notifications: createFakeNotifications(),
     printer: createFakePrinter(),
-    createBilling: () => createFakeBilling(),
-    createPush: () => createFakePush(),
+    createBilling: createServerBilling,
+    createPush: createSocketPush,
   } satisfies Services;
 }

@@ -1,8 +1,9 @@
 import { string } from 'yup';
 
-import { CODE_LENGTH, MAX_PASSWORD_BYTES, MIN_PASSWORD_LENGTH } from '@/constants/limits';
+import { CODE_LENGTH, MAX_NAME_LENGTH, MAX_PASSWORD_BYTES, MIN_PASSWORD_LENGTH } from '@/constants/limits';
 
 import { cleanText, countCharacters } from './text';
+import { buildTextSchema } from './validation';
 
 const EMAIL_PATTERN = /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/;
 
@@ -20,6 +21,8 @@ export function parseCode(text: string): string {
     .replace(/[ -]/g, '')
     .toUpperCase();
 }
+
+export const DISPLAY_NAME_SCHEMA = buildTextSchema({ maxLength: MAX_NAME_LENGTH, requiredMessage: 'Enter your name' });
 
 export const EMAIL_SCHEMA = string()
   .transform(parseEmail)

@@ -1,5 +1,5 @@
 import { formatCount } from './formatCount';
-import type { Entitlement } from './types';
+import type { Checkout, Entitlement } from './types';
 
 export const TRIAL_LENGTH_DAYS = 14;
 
@@ -18,4 +18,11 @@ export function describeAccess(
     return { emphasis: `${formatCount(trialDaysLeft, 'day')} left`, remainder: ' in your trial' };
   }
   return { emphasis: entitlement === 'trial' ? 'Your trial has ended' : 'Your plan has ended', remainder: '' };
+}
+
+export const PLAN_NAMES: Record<Plan, string> = { monthly: 'Monthly', yearly: 'Yearly' };
+export const PLAN_PERIODS: Record<Plan, string> = { monthly: 'a month', yearly: 'a year' };
+
+export function getPlanPrice(checkout: Checkout, plan: Plan): string {
+  return plan === 'yearly' ? checkout.yearlyPrice : checkout.monthlyPrice;
 }

@@ -1,4 +1,5 @@
 import rawTimeZones from '@vvo/tzdb/raw-time-zones.json';
+import { getTimezoneOffset } from 'date-fns-tz';
 import { deburr } from 'es-toolkit';
 
 export const FALLBACK_TIME_ZONE = 'UTC';
@@ -55,4 +56,9 @@ export function searchTimeZones(query: string): TimeZoneOption[] {
     const words = splitIntoWords([description, ...aliases, ...mainCities].join(' '));
     return queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)));
   });
+}
+
+/** An older device may know a zone only by a deprecated name, such as Europe/Kiev, or not at all. */
+export function findSupportedName({ aliases }: TimeZoneOption): string | undefined {
+  return aliases.find((name) => !Number.isNaN(getTimezoneOffset(name)));
 }

@@ -1,4 +1,4 @@
-import { useFormik, type FormikContextType } from 'formik';
+import { useFormik, type FormikContextType, type FormikHelpers } from 'formik';
 import { Keyboard } from 'react-native';
 import type { Schema } from 'yup';
 
@@ -14,7 +14,7 @@ interface RequestFormOptions<Values> {
   /** Replaces the default wording of an error code. */
   errorMessages?: Partial<Record<ErrorCode, string>>;
   /** Receives the values as `schema` cleans them. */
-  onSubmit: (values: Values) => Promise<void>;
+  onSubmit: (values: Values, helpers: FormikHelpers<Values>) => Promise<void>;
 }
 
 /** A Formik form that sends a request. A failure is shown, and the typed values stay. */
@@ -28,17 +28,17 @@ export function useRequestForm<Values extends Record<string, string>>({
   const form = useFormik({
     initialValues,
     validationSchema: schema,
-    onSubmit: async (values, { setFieldError, setStatus }) => {
-      setStatus(undefined);
+    onSubmit: async (values, helpers) => {
+      helpers.setStatus(undefined);
       Keyboard.dismiss();
       try {
-        await onSubmit(schema.cast(values));
+        await onSubmit(schema.cast(values), helpers);
       } catch (error) {
         const code = getErrorCode(error);
         const field = code === 'network_error' ? undefined : errorFields?.[code];
         const message = (code !== 'network_error' && errorMessages?.[code]) || describeError(error);
-        if (field) setFieldError(field, message);
-        else setStatus(message);
+        if (field) helpers.setFieldError(field, message);
+        else helpers.setStatus(message);
       }
     },
   });

@@ -6,6 +6,7 @@ import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
 import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { SignUpScreen } from '@/screens/auth/SignUpScreen';
+import { InvitationScreen } from '@/screens/coteaching/InvitationScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 
 import { CLASSROOM_SCREENS } from './classroomScreens';
@@ -20,7 +21,7 @@ export function RootNavigator(): ReactNode {
 
   return (
     <Stack.Navigator
-      // Opens a link, such as an invitation, after the sign-in that interrupted it.
+      // Opens a link, such as a bookmarked class, after the sign-in that interrupted it.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
       layout={({ state, children }) => <RootLayout state={state}>{children}</RootLayout>}
@@ -42,6 +43,8 @@ export function RootNavigator(): ReactNode {
           {TEACHER_SCREENS}
         </>
       )}
+      {/* Registered in both states, so that it stays in the stack through sign-in, sign-up and a password reset. */}
+      <Stack.Screen name="Invitation" component={InvitationScreen} options={{ title: 'Join a class' }} />
       <Stack.Group navigationKey={isSignedOut ? 'signedOut' : 'signedIn'}>
         <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} options={{ title: 'Reset password' }} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: 'Privacy' }} />

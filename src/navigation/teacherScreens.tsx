@@ -1,7 +1,6 @@
 import { DeletedClassesScreen } from '@/screens/classes/DeletedClassesScreen';
 import { NewClassScreen } from '@/screens/classes/NewClassScreen';
 import { CoteachersScreen } from '@/screens/coteaching/CoteachersScreen';
-import { InvitationScreen } from '@/screens/coteaching/InvitationScreen';
 import { AppearanceScreen } from '@/screens/settings/AppearanceScreen';
 import { ChangePasswordScreen } from '@/screens/settings/ChangePasswordScreen';
 import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
@@ -22,7 +21,6 @@ import { Stack } from './stack';
 export const TEACHER_SCREENS = (
   <>
     <Stack.Screen name="NewClass" component={NewClassScreen} options={{ title: 'New class' }} />
-    <Stack.Screen name="Invitation" component={InvitationScreen} options={{ title: 'Join a class' }} />
     <Stack.Screen name="Paywall" component={PaywallScreen} options={{ title: 'Plans' }} />
     <Stack.Screen name="Timer" component={TimerScreen} options={{ title: 'Timer' }} />
     <Stack.Screen name="Stopwatch" component={StopwatchScreen} options={{ title: 'Stopwatch' }} />

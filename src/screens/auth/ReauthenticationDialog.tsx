@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { FormikProvider } from 'formik';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { object } from 'yup';
 
-import { requestResetCode } from '@/api/account';
-import { describeError } from '@/api/errorMessages';
+import { ForgottenPasswordLink } from '@/components/account/ForgottenPasswordLink';
 import { PasswordField } from '@/components/account/PasswordField';
 import { SubmitButton } from '@/components/account/SubmitButton';
 import { Banner } from '@/components/common/Banner';
@@ -15,12 +12,10 @@ import { ButtonRow } from '@/components/common/ButtonRow';
 import { Dialog } from '@/components/common/Dialog';
 import { CURRENT_PASSWORD_SCHEMA } from '@/domain/credentials';
 import { formatCount } from '@/domain/formatCount';
-import { useApiClient } from '@/hooks/useApiClient';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import { useSignIn } from '@/hooks/useSignIn';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useTeacher } from '@/hooks/useTeacher';
-import { spacing } from '@/theme/spacing';
 
 const SCHEMA = object({ password: CURRENT_PASSWORD_SCHEMA });
 
@@ -30,7 +25,6 @@ interface ReauthenticationDialogProps {
 }
 
 export function ReauthenticationDialog({ onPostpone, onSignOut }: ReauthenticationDialogProps): ReactNode {
-  const apiClient = useApiClient();
   const navigation = useNavigation();
   const signIn = useSignIn();
   const { email } = useTeacher();
@@ -40,11 +34,6 @@ export function ReauthenticationDialog({ onPostpone, onSignOut }: Reauthenticati
     schema: SCHEMA,
     errorFields: { invalid_credentials: 'password' },
     onSubmit: ({ password }) => signIn({ email, password }),
-  });
-  const resetRequest = useMutation({
-    mutationFn: () => requestResetCode(apiClient, email),
-    onSuccess: () => navigation.navigate('ResetPassword', { email }),
-    onError: (error) => form.setStatus(describeError(error)),
   });
 
   return (
@@ -70,18 +59,8 @@ export function ReauthenticationDialog({ onPostpone, onSignOut }: Reauthenticati
           />
         )}
         <PasswordField onSubmitEditing={form.submitForm} />
-        <Button
-          label="Forgotten password?"
-          variant="link"
-          loading={resetRequest.isPending}
-          onPress={() => resetRequest.mutate()}
-          style={styles.forgottenLink}
-        />
+        <ForgottenPasswordLink onCodeSent={() => navigation.navigate('ResetPassword', { email })} />
       </Dialog>
     </FormikProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  forgottenLink: { alignSelf: 'flex-end', marginVertical: -spacing.sm },
-});

@@ -1,5 +1,71 @@
 import type { ReactNode } from 'react';
 
+import { AppText } from '@/components/common/AppText';
+import { ListGroup } from '@/components/common/ListGroup';
+import { Screen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { Section } from '@/components/common/Section';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { SwitchRow } from '@/components/common/SwitchRow';
+import { updateAppearance, useAppearanceStore } from '@/store/appearanceStore';
+
+import { AppearancePreview } from './AppearancePreview';
+
+const THEME_OPTIONS = [
+  { value: 'system', label: 'Match device' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
 export function AppearanceScreen(): ReactNode {
-  return null;
+  const preferences = useAppearanceStore();
+
+  return (
+    <Screen header={<ScreenHeader title="Appearance" />}>
+      <AppearancePreview />
+      <Section title="Theme">
+        <SegmentedControl
+          label="Theme"
+          options={THEME_OPTIONS}
+          value={preferences.theme}
+          onChange={(theme) => updateAppearance({ theme })}
+        />
+      </Section>
+      <Section title="Comfort">
+        <ListGroup>
+          <SwitchRow
+            icon="contrast-outline"
+            title="High contrast"
+            subtitle="Stronger text and borders"
+            value={preferences.highContrast}
+            onChange={(highContrast) => updateAppearance({ highContrast })}
+          />
+          <SwitchRow
+            icon="text-outline"
+            title="Larger text"
+            subtitle="On top of your device’s text size"
+            value={preferences.largerText}
+            onChange={(largerText) => updateAppearance({ largerText })}
+          />
+          <SwitchRow
+            icon="pause-circle-outline"
+            title="Reduced motion"
+            subtitle="Fewer animations"
+            value={preferences.reducedMotion}
+            onChange={(reducedMotion) => updateAppearance({ reducedMotion })}
+          />
+          <SwitchRow
+            icon="leaf-outline"
+            title="Calm mode"
+            subtitle="Muted colours, no confetti and no award sounds"
+            value={preferences.reducedStimulation}
+            onChange={(reducedStimulation) => updateAppearance({ reducedStimulation })}
+          />
+        </ListGroup>
+      </Section>
+      <AppText variant="caption" color="textSecondary" align="center">
+        These settings apply to this device only.
+      </AppText>
+    </Screen>
+  );
 }
