@@ -1,6 +1,7 @@
 /** `npm run dev`: starts the SMTP sink, the server and Expo, and stops them together. */
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
 
 import { buildDisplayPage } from '../scripts/buildDisplayPage';
 import { buildServer, DEBUG_SERVER_BINARY } from '../scripts/buildServer';
@@ -15,7 +16,7 @@ import { TEST_LOGINS, TEST_PASSWORD } from './testLogins';
 
 const API_URL = `http://localhost:${DEV_API_PORT}`;
 const APP_URL = `http://localhost:${DEV_EXPO_PORT}`;
-/** Expo serves the app itself, so this holds only the display page. */
+/** Expo serves the app itself, so this holds only the display page and a redirect to Expo. */
 const WEB_DIRECTORY = 'build/dev-web';
 
 async function loadDemoDataIfEmpty(databaseUrl: string): Promise<void> {
@@ -44,6 +45,7 @@ async function startDevelopment(): Promise<void> {
   await createDatabase(databaseUrl);
   buildServer('dev');
   await buildDisplayPage(WEB_DIRECTORY);
+  await writeFile(`${WEB_DIRECTORY}/index.html`, `<meta http-equiv="refresh" content="0; url=${APP_URL}">`);
 
   serveMailboxPage(DEV_MAILBOX_PORT, (await startSmtpSink(DEV_SMTP_PORT)).messages);
   await startServer({
