@@ -1,4 +1,4 @@
-import { LIGHT_ACCENTS } from '@/theme/accents';
+import { CONFETTI_COLORS } from '@/theme/effects';
 
 import { createElement, getElement } from './elements';
 import { getPillElement } from './render';
@@ -6,7 +6,7 @@ import { getPillElement } from './render';
 const HIGHLIGHT_DURATION_MS = 2500;
 const PARTICLE_DURATION_MS = 1300;
 const PARTICLE_COUNT = 12;
-const LEAF_COLORS = [LIGHT_ACCENTS.green.dot, LIGHT_ACCENTS.orange.dot];
+const LEAF_COLORS = CONFETTI_COLORS.leaves;
 /** An award to more students than this only highlights them, so that the lesson stays visible. */
 const MAX_BURST_COUNT = 6;
 

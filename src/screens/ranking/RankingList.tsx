@@ -35,7 +35,7 @@ export function RankingList({ ranking, query }: RankingListProps): ReactNode {
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   const openReport = ({ classId, student }: RankingEntry): void =>
-    navigation.navigate('StudentReport', { classId, studentId: student.id, range: 'allTime' });
+    navigation.navigate('StudentReport', { classId, studentId: student.id, range: 'all-time' });
 
   return (
     <FlashList
