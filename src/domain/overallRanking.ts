@@ -35,5 +35,7 @@ export function buildOverallRanking(classrooms: Classroom[]): RankingEntry[] {
 /** Returns up to three leading entries with points. A tie is on the podium whole or not at all. */
 export function getPodium(ranking: RankingEntry[]): RankingEntry[] {
   const firstExcludedRank = ranking[PODIUM_SIZE]?.rank;
-  return ranking.slice(0, PODIUM_SIZE).filter(({ rank, student }) => rank !== firstExcludedRank && student.earnedPoints > 0);
+  return ranking
+    .slice(0, PODIUM_SIZE)
+    .filter(({ rank, student }) => rank !== firstExcludedRank && student.earnedPoints > 0);
 }

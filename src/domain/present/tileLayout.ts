@@ -64,7 +64,10 @@ export function computeListLayout(area: Size, tileCount: number): TileLayout {
   const dimensions = findBestDimensions(area, 'row', tileCount);
   const { getTile } = buildCellGrid(area, 'row', dimensions);
   const { rowCount } = dimensions;
-  return { shape: 'row', tiles: range(tileCount).map((index) => getTile(Math.floor(index / rowCount), index % rowCount)) };
+  return {
+    shape: 'row',
+    tiles: range(tileCount).map((index) => getTile(Math.floor(index / rowCount), index % rowCount)),
+  };
 }
 
 /** Cards in reading order, with the last row centred. */

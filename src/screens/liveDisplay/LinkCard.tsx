@@ -34,7 +34,12 @@ export function LinkCard({ url, onRegenerate }: LinkCardProps): ReactNode {
         {Platform.OS === 'web' ? (
           <IconButton icon="open-outline" label="Open the display" color="primary" onPress={() => openURL(url)} />
         ) : (
-          <IconButton icon="share-outline" label="Share link" color="primary" onPress={() => Share.share({ message: url })} />
+          <IconButton
+            icon="share-outline"
+            label="Share link"
+            color="primary"
+            onPress={() => Share.share({ message: url })}
+          />
         )}
       </View>
       <View style={styles.scanRow}>

@@ -34,7 +34,10 @@ export function LiveDisplayScreen({ classroom }: ClassroomScreenProps<'LiveDispl
       {url ? (
         <>
           <Section title="Display link" detail="Open it on your classroom screen">
-            <LinkCard url={url} onRegenerate={isOwner(classroom, teacher.id) ? () => setIsDialogOpen(true) : undefined} />
+            <LinkCard
+              url={url}
+              onRegenerate={isOwner(classroom, teacher.id) ? () => setIsDialogOpen(true) : undefined}
+            />
           </Section>
           <Section title="Put it over your lesson">
             <EmbedCard url={url} />

@@ -24,7 +24,11 @@ export function SampleSlide(): ReactNode {
       <Path d="M440 690q200-110 400-20q160 50 330-30v260h-730z" fill={COLORS.grass} />
       <Path d="M0 620q60-28 120 0t120 0t120 0t120 10l200 270h-680z" fill={COLORS.water} />
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-        <Path d="M820 320l-14 40m54-26l-14 40m54-54l-14 40m54-44l-10 28m90-24l-14 40" stroke={COLORS.water} strokeWidth={7} />
+        <Path
+          d="M820 320l-14 40m54-26l-14 40m54-54l-14 40m54-44l-10 28m90-24l-14 40"
+          stroke={COLORS.water}
+          strokeWidth={7}
+        />
         {[200, 280, 360].map((x) => (
           <Path key={x} d={VAPOUR_PATH} transform={`translate(${x} 400)`} stroke={COLORS.vapour} strokeWidth={10} />
         ))}
@@ -38,7 +42,14 @@ export function SampleSlide(): ReactNode {
         Talk to your partner
       </Text>
       {QUESTIONS.map((question, index) => (
-        <Text key={question} x={1190} y={245 + index * 58} fontFamily={FONT_FAMILIES.regular} fontSize={34} fill={COLORS.ink}>
+        <Text
+          key={question}
+          x={1190}
+          y={245 + index * 58}
+          fontFamily={FONT_FAMILIES.regular}
+          fontSize={34}
+          fill={COLORS.ink}
+        >
           {question}
         </Text>
       ))}

@@ -46,7 +46,12 @@ export function CelebrationBanner({ celebration, width, height }: CelebrationBan
         <Illustration name="point" width={pictureSize} style={styles.star} />
       )}
       <View>
-        <FittedText text={headline} box={{ width: textWidth, height: height * 0.46 }} maxFontSize={height * 0.33} color="onInverseSurface" />
+        <FittedText
+          text={headline}
+          box={{ width: textWidth, height: height * 0.46 }}
+          maxFontSize={height * 0.33}
+          color="onInverseSurface"
+        />
         <FittedText
           text={behaviourName}
           box={{ width: textWidth, height: height * 0.32 }}

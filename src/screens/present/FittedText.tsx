@@ -17,7 +17,12 @@ export function FittedText({ text, box, maxFontSize, bold = true, ...textProps }
 
   return (
     <View style={[styles.box, box]}>
-      <AppText {...textProps} bold={bold} fontSize={fontSize} style={lines.length > 1 && { lineHeight: fontSize * FITTED_LINE_HEIGHT }}>
+      <AppText
+        {...textProps}
+        bold={bold}
+        fontSize={fontSize}
+        style={lines.length > 1 && { lineHeight: fontSize * FITTED_LINE_HEIGHT }}
+      >
         {lines.join('\n')}
       </AppText>
     </View>

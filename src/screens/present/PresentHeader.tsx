@@ -61,7 +61,12 @@ export function PresentHeader({ classroom, frame, totalsMode, celebration }: Pre
     <View style={{ width: boardSize.width, height: headerHeight }}>
       <View style={[styles.row, styles.sides, isCovered && styles.covered]}>
         <View>
-          <FittedText role="heading" text={classroom.name} box={{ width: titleWidth, height: 72 * scale }} maxFontSize={64 * scale} />
+          <FittedText
+            role="heading"
+            text={classroom.name}
+            box={{ width: titleWidth, height: 72 * scale }}
+            maxFontSize={64 * scale}
+          />
           {totalsMode === 'balance' ? (
             <BalanceLabel fontSize={captionSize} />
           ) : (

@@ -36,7 +36,12 @@ export function Podium({ entries, onPress }: PodiumProps): ReactNode {
         const { rank, student, className } = entry;
         const isLeader = rank === 1;
         return (
-          <Touchable key={student.id} aria-label={describeEntry(entry)} onPress={() => onPress(entry)} style={styles.place}>
+          <Touchable
+            key={student.id}
+            aria-label={describeEntry(entry)}
+            onPress={() => onPress(entry)}
+            style={styles.place}
+          >
             <View style={styles.portrait}>
               <Avatar
                 avatarId={student.avatarId}
