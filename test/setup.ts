@@ -21,6 +21,7 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path: string) => `tallywood://${path.replace(/^\//, '')}`,
 }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 setUpTests();
 

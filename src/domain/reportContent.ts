@@ -1,3 +1,4 @@
+import { formatGroupName } from './awards';
 import { getLocalDay } from './localDay';
 import { buildPointsChart, type PointsChart } from './pointsChart';
 import { getBehaviourTotals, sumPoints, type BehaviourTotal } from './stats';
@@ -37,7 +38,7 @@ interface ReportSource {
 /** "4B · Oak table". */
 export function describeClassAndGroup(classroom: Classroom, student: Student): string {
   const group = classroom.groups.find(({ id }) => id === student.groupId);
-  return group ? `${classroom.name} · ${group.name}` : classroom.name;
+  return group ? `${classroom.name} · ${formatGroupName(group)}` : classroom.name;
 }
 
 export function buildReportContent(source: ReportSource): ReportContent {

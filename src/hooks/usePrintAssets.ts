@@ -6,6 +6,7 @@ import { loadPrintAssets, type PrintAssets } from '@/print/assets';
 interface PrintAssetsState {
   assets: PrintAssets | undefined;
   isError: boolean;
+  retry: () => void;
   /** Resolves at once if the assets are loaded, and tries again after a failure. */
   loadAssets: () => Promise<PrintAssets>;
 }
@@ -19,7 +20,7 @@ export function usePrintAssets(): PrintAssetsState {
     queryFn: () => loadPrintAssets(printer),
     staleTime: Infinity,
   });
-  const { data, isError } = useQuery(options);
+  const { data, isError, refetch } = useQuery(options);
 
-  return { assets: data, isError, loadAssets: () => queryClient.fetchQuery(options) };
+  return { assets: data, isError, retry: () => void refetch(), loadAssets: () => queryClient.fetchQuery(options) };
 }

@@ -3,7 +3,7 @@ import { mapValues } from 'es-toolkit';
 
 import { CREATURE_IMAGES } from '@/constants/creatureImages';
 import { ILLUSTRATIONS } from '@/constants/illustrations';
-import type { AssetReader } from '@/services/print/types';
+import type { AssetModule, AssetReader } from '@/services/print/types';
 import { FONT_SOURCES } from '@/theme/fonts';
 
 export const ICON_FONT_FAMILY = 'ionicons';
@@ -27,8 +27,8 @@ export interface PrintAssets {
 }
 
 async function readAssets(
-  assets: Record<string, number>,
-  readAsset: (asset: number) => Promise<string>,
+  assets: Record<string, AssetModule>,
+  readAsset: (asset: AssetModule) => Promise<string>,
 ): Promise<Record<string, string>> {
   const entries = Object.entries(assets).map(async ([name, asset]) => [name, await readAsset(asset)] as const);
   return Object.fromEntries(await Promise.all(entries));

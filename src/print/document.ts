@@ -20,6 +20,7 @@ const BASE_STYLES = `
   .page + .page { break-before: page; }
   .symbols { display: none; }
   .number { font-family: ${numeral}, sans-serif; white-space: nowrap; }
+  .fitted { display: block; width: fit-content; white-space: pre; }
   .secondary { color: var(--textSecondary); }
   .icon { flex: none; font-family: ${ICON_FONT_FAMILY}; line-height: 1; }
   .image { display: block; flex: none; }

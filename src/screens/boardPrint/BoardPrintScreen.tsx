@@ -1,5 +1,37 @@
 import type { ReactNode } from 'react';
 
-export function BoardPrintScreen(): ReactNode {
-  return null;
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Screen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { getActiveStudents } from '@/domain/students';
+import type { ClassroomScreenProps } from '@/navigation/routes';
+
+import { BoardPrintForm } from './BoardPrintForm';
+
+export function BoardPrintScreen({ classroom, navigation }: ClassroomScreenProps<'BoardPrint'>): ReactNode {
+  const classId = classroom.id;
+  const header = <ScreenHeader title="Board print" subtitle={classroom.name} />;
+
+  if (getActiveStudents(classroom).length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          illustration="emptyStudents"
+          title="Nobody to print yet"
+          message="Add your students, and you can put their points on the wall."
+        >
+          <Button icon="add" label="Add students" onPress={() => navigation.navigate('AddStudents', { classId })} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <BoardPrintForm
+      header={header}
+      classroom={classroom}
+      onPresent={(options) => navigation.navigate('Present', { classId, ...options })}
+    />
+  );
 }

@@ -6,13 +6,13 @@ import { shareAsync } from 'expo-sharing';
 
 import { buildFileName } from '@/domain/fileName';
 
-import type { EmailDraft, PrintDocument, Printer } from './types';
+import type { AssetModule, EmailDraft, PrintDocument, Printer } from './types';
 
 const OUTPUT_DIRECTORY_NAME = 'documents';
 /** iOS rejects with this code when the print dialog is cancelled. */
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 
-async function openAsset(assetModule: number): Promise<File> {
+async function openAsset(assetModule: AssetModule): Promise<File> {
   // In an Android release build, `Asset.fromModule` marks an image as downloaded and gives a resource name
   // as its `localUri`. A new instance copies the resource to a file.
   const { name, type, hash, uri } = Asset.fromModule(assetModule);

@@ -3,12 +3,12 @@ import { Asset } from 'expo-asset';
 
 import { buildFileName } from '@/domain/fileName';
 
-import type { EmailDraft, PrintDocument, Printer } from './types';
+import type { AssetModule, EmailDraft, PrintDocument, Printer } from './types';
 
 /** Safari reads an object URL some time after the click that starts its download. */
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
-async function fetchAsset(asset: number): Promise<Blob> {
+async function fetchAsset(asset: AssetModule): Promise<Blob> {
   const { uri } = Asset.fromModule(asset);
   const response = await fetch(uri);
   if (!response.ok) throw new Error(`GET ${uri} returned status ${response.status}`);

@@ -14,10 +14,12 @@ export interface EmailDraft {
   attachment: PrintDocument;
 }
 
-/** Bundled files, by what their `import` yields. */
+/** What the `import` of a bundled file yields. */
+export type AssetModule = number | string;
+
 export interface AssetReader {
-  readAssetText: (asset: number) => Promise<string>;
-  readAssetDataUri: (asset: number) => Promise<string>;
+  readAssetText: (asset: AssetModule) => Promise<string>;
+  readAssetDataUri: (asset: AssetModule) => Promise<string>;
 }
 
 /** Hands documents to the platform. A dialog that the teacher cancels is not an error. */
