@@ -34,3 +34,8 @@ export function formatAward(behaviour: Behaviour, recipients: AwardRecipients): 
   const recipientText = recipients.scope === 'class' ? 'the whole class' : formatRecipients(recipients);
   return `+${behaviour.points} ${behaviour.name} for ${recipientText}`;
 }
+
+/** Returns the student of an individual award, or undefined for a selection, a group or the class. */
+export function getIndividualRecipient({ students, scope }: AwardRecipients): Student | undefined {
+  return scope === 'student' && students.length === 1 ? students[0] : undefined;
+}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { AvatarStack } from '@/components/common/AvatarStack';
 import { Banner } from '@/components/common/Banner';
 import { Sheet } from '@/components/common/Sheet';
-import { formatRecipients, type AwardRecipients } from '@/domain/awards';
+import { formatRecipients, getIndividualRecipient, type AwardRecipients } from '@/domain/awards';
 import { formatCount } from '@/domain/formatCount';
 import { getDeficit } from '@/domain/points';
 
@@ -20,9 +20,8 @@ interface AwardSheetProps extends Pick<BehaviourPickerProps, 'classroom' | 'onPi
 /** Asks which behaviour to award to `recipients`. Pass the answer to `awardPoints` from `useAwardPoints`. */
 export function AwardSheet({ recipients, absentCount = 0, footer, ...pickerProps }: AwardSheetProps): ReactNode {
   const { classroom, onClose } = pickerProps;
-  const { students, scope } = recipients;
-  const isIndividual = scope === 'student' && students.length === 1;
-  const student = isIndividual ? classroom.students.find(({ id }) => id === students[0]?.id) : undefined;
+  const { students } = recipients;
+  const student = classroom.students.find(({ id }) => id === getIndividualRecipient(recipients)?.id);
   const group = classroom.groups.find(({ id }) => id === student?.groupId);
   const deficit = student ? getDeficit(student) : 0;
   const recipientText = `Points for ${students.length > 1 ? 'each of ' : ''}${formatCount(students.length, 'student')}`;

@@ -26,9 +26,11 @@ interface BannerProps {
   /** A caption at the end of the row. */
   detail?: string;
   action?: { label: string; onPress: () => void };
+  /** Fills a parent of fixed height, and truncates text that would wrap. */
+  singleLine?: boolean;
 }
 
-export function Banner({ tone = 'info', icon, title, message, detail, action }: BannerProps): ReactNode {
+export function Banner({ tone = 'info', icon, title, message, detail, action, singleLine }: BannerProps): ReactNode {
   const { colors } = useDesignTokens();
   const { fill, content } = TONES[tone];
 
@@ -36,11 +38,11 @@ export function Banner({ tone = 'info', icon, title, message, detail, action }: 
     <View
       role={tone === 'error' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: colors[fill] }]}
+      style={[styles.banner, singleLine && styles.fill, { backgroundColor: colors[fill] }]}
     >
       <Icon name={icon} size={20} color={content} />
-      <View style={styles.text}>
-        <AppText bold color={content}>
+      <View style={singleLine ? styles.singleLineText : styles.text}>
+        <AppText bold color={content} numberOfLines={singleLine ? 1 : undefined}>
           {title}
         </AppText>
         {message && (
@@ -50,7 +52,13 @@ export function Banner({ tone = 'info', icon, title, message, detail, action }: 
         )}
       </View>
       {detail && (
-        <AppText variant="caption" color={content}>
+        <AppText
+          variant="caption"
+          color={content}
+          align="right"
+          numberOfLines={singleLine ? 2 : undefined}
+          style={singleLine && styles.detail}
+        >
           {detail}
         </AppText>
       )}
@@ -75,6 +83,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   text: { flex: 1, paddingVertical: spacing.sm },
+  fill: { flex: 1 },
+  singleLineText: { flexGrow: 1, flexShrink: 1 },
+  // Gives up its width before the title does.
+  detail: { flexShrink: 100, minWidth: MIN_TARGET_SIZE },
   action: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
   underlined: { textDecorationLine: 'underline' },
 });
