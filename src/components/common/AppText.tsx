@@ -20,6 +20,8 @@ export interface AppTextProps extends TextProps {
 
 function styleNumbers(child: ReactNode): ReactNode {
   if (typeof child !== 'string' && typeof child !== 'number') return child;
+  // The digits of an email address are no count.
+  if (String(child).includes('@')) return child;
   // Splitting on a capturing group puts the matches at the odd indexes.
   return String(child)
     .split(NUMBER_PATTERN)

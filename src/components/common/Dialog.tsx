@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { Dialog as PaperDialog } from 'react-native-paper';
 
 import { useDesignTokens } from '@/context/AppearanceContext';
+import { useModalContentRef } from '@/hooks/useModalContentRef';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
 
@@ -20,6 +21,7 @@ export interface DialogProps extends PropsWithChildren {
 /** A dialog that is open while it is mounted. The `Modal` holds the focus and handles Escape and Android Back. */
 export function Dialog({ title, message, actions, onClose, children }: DialogProps): ReactNode {
   const { colors } = useDesignTokens();
+  const contentRef = useModalContentRef(title);
 
   return (
     <Modal
@@ -27,7 +29,6 @@ export function Dialog({ title, message, actions, onClose, children }: DialogPro
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
       onRequestClose={() => onClose?.()}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -38,17 +39,15 @@ export function Dialog({ title, message, actions, onClose, children }: DialogPro
             onDismiss={onClose}
             style={[styles.dialog, { backgroundColor: colors.surface }]}
           >
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.scrollView}
-              contentContainerStyle={styles.content}
-            >
-              <AppText role="heading" variant="title">
-                {title}
-              </AppText>
-              {message && <AppText color="textSecondary">{message}</AppText>}
-              {children}
-              <View style={styles.actions}>{actions}</View>
+            <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView}>
+              <View ref={contentRef} style={styles.content}>
+                <AppText role="heading" variant="title">
+                  {title}
+                </AppText>
+                {message && <AppText color="textSecondary">{message}</AppText>}
+                {children}
+                <View style={styles.actions}>{actions}</View>
+              </View>
             </ScrollView>
           </PaperDialog>
         </View>

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { use, useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,6 +35,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { colors } = useDesignTokens();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const isWideLayout = useIsWideLayout();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined && !isWideLayout;
   const bottomPadding = hasTabBar ? spacing.md : Math.max(insets.bottom, spacing.md);
@@ -50,11 +51,17 @@ export function Screen({
         { paddingTop: Math.max(insets.top, isWideLayout ? spacing.md : spacing.sm) },
       ]}
     >
-      {header && <View style={column}>{header}</View>}
+      {header && (
+        <View style={[styles.header, isScrolled && { borderBottomColor: colors.border }]}>
+          <View style={column}>{header}</View>
+        </View>
+      )}
       {scrollable ? (
         <ScrollView
           ref={scrollRef}
           tabIndex={0}
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
           keyboardShouldPersistTaps="handled"
           style={styles.scrollView}
           contentContainerStyle={[content, contentStyle]}
@@ -71,6 +78,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  header: { borderBottomWidth: 1, borderBottomColor: 'transparent' },
   scrollView: { outlineOffset: -2 },
   column: { width: '100%', alignSelf: 'center' },
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.sm },

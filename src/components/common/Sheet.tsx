@@ -4,7 +4,7 @@ import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actio
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDesignTokens } from '@/context/AppearanceContext';
-import { useDialogLabel } from '@/hooks/useDialogLabel';
+import { useModalContentRef } from '@/hooks/useModalContentRef';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
 
@@ -42,7 +42,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { colors, reducedMotion } = useDesignTokens();
   const sheetRef = useRef<ActionSheetRef>(null);
-  const labelRef = useDialogLabel(title);
+  const contentRef = useModalContentRef(title);
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - insets.bottom - spacing.xxl;
 
@@ -63,7 +63,7 @@ export function Sheet({
       onClose={onClose}
     >
       <View
-        ref={labelRef}
+        ref={contentRef}
         onAccessibilityEscape={() => canClose() && onClose()}
         style={[styles.body, scrollable ? { maxHeight } : { height: maxHeight }]}
       >

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { ListRow, type ListRowProps } from './ListRow';
@@ -8,8 +9,11 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
   onChange: (value: boolean) => void;
 }
 
+/** The whole row is the touch target. Screen readers and the keyboard reach only the switch. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   return (
-    <ListRow {...rowProps} trailing={<Switch aria-label={rowProps.title} value={value} onValueChange={onChange} />} />
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+      <ListRow {...rowProps} trailing={<Switch aria-label={rowProps.title} value={value} onValueChange={onChange} />} />
+    </Pressable>
   );
 }
