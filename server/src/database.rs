@@ -2,13 +2,15 @@ use std::time::Duration;
 
 use anyhow::Context;
 use sqlx::{Connection, PgConnection, PgPool, postgres::PgPoolOptions};
-use tokio::time::timeout;
+use tokio::time::{sleep, timeout};
 
 use crate::config::Config;
 
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(10);
 /// A connection that was used more recently than this is handed out without a ping.
 const IDLE_DURATION_BEFORE_PING: Duration = Duration::from_secs(1);
+const MAX_RETRY_COUNT: usize = 10;
+const RETRY_DELAY: Duration = Duration::from_millis(200);
 
 pub const BEGIN_SNAPSHOT: &str = "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY";
 
@@ -59,4 +61,28 @@ pub fn describe_database_error(error: &sqlx::Error) -> String {
         ),
         None => error.to_string(),
     }
+}
+
+pub fn is_temporary(error: &sqlx::Error) -> bool {
+    match get_sqlstate_class(error) {
+        // Connection exception, transaction rollback, insufficient resources, operator intervention.
+        Some(class) => matches!(class.as_str(), "08" | "40" | "53" | "57"),
+        None => matches!(
+            error,
+            sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed
+        ),
+    }
+}
+
+/// Repeats a query after temporary failures, so that a WebSocket outlives a lost connection.
+pub async fn retry_query<T, F: Future<Output = sqlx::Result<T>>>(
+    query: impl Fn() -> F,
+) -> sqlx::Result<T> {
+    for _ in 0..MAX_RETRY_COUNT {
+        match query().await {
+            Err(error) if is_temporary(&error) => sleep(RETRY_DELAY).await,
+            result => return result,
+        }
+    }
+    query().await
 }

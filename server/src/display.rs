@@ -15,6 +15,7 @@ use uuid::Uuid;
 use crate::{
     auth::Session,
     classrooms::{increment_versions, lock_owned_classroom},
+    database::retry_query,
     error::{ApiResult, ErrorCode},
     events::{ClientSocket, Topic, upgrade_socket},
     extract::{Json, Path},
@@ -116,7 +117,7 @@ async fn send_display_states(
 ) -> anyhow::Result<()> {
     let mut subscription = state.events.subscribe(Topic::Classroom(class_id));
     let mut sent_state = None;
-    while let Some(display_state) = find_display_state(&state.pool, &token).await? {
+    while let Some(display_state) = retry_query(|| find_display_state(&state.pool, &token)).await? {
         if sent_state.as_ref() != Some(&display_state) {
             socket.send_json(&display_state).await?;
             sent_state = Some(display_state);

@@ -7,7 +7,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use crate::{
-    database::{describe_database_error, get_sqlstate_class},
+    database::{describe_database_error, is_temporary},
     limits::LimitName,
     rejection::{Rejection, RejectionCode},
 };
@@ -172,16 +172,5 @@ fn describe_rejection(rejection: Rejection) -> (ErrorCode, String) {
             format!("{message}: {name:?} allows at most {}", name.get_maximum()),
         ),
         None => (code, message.to_owned()),
-    }
-}
-
-fn is_temporary(error: &sqlx::Error) -> bool {
-    match get_sqlstate_class(error) {
-        // Connection exception, transaction rollback, insufficient resources, operator intervention.
-        Some(class) => matches!(class.as_str(), "08" | "40" | "53" | "57"),
-        None => matches!(
-            error,
-            sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed
-        ),
     }
 }

@@ -8,7 +8,7 @@ use axum::{
     handler::HandlerWithoutStateExt,
     http::{HeaderValue, header},
     middleware::{self, Next},
-    response::Response,
+    response::{IntoResponse, Response},
     routing::{MethodRouter, get_service},
 };
 use tower_http::services::{ServeDir, ServeFile};
@@ -28,6 +28,8 @@ const APP_PATHS: &[&str] = &[
 ];
 /// Screens that also have screens below them.
 const APP_PATH_PREFIXES: &[&str] = &["/invite", "/classes", "/tools", "/settings"];
+/// `ServeDir` answers 500 for a name that is too long for the file system.
+const MAX_PATH_BYTES: usize = 255;
 const HASHED_FILE_PREFIXES: &[&str] = &["/_expo/static/", "/assets/"];
 
 /// react-native-web writes inline styles, and printing inlines its fonts and images as `data:` URLs.
@@ -61,15 +63,18 @@ pub fn build_web_router(directory: &Path) -> Router<AppState> {
     }
     router
         .fallback_service(files)
-        .layer(middleware::from_fn(set_file_headers))
+        .layer(middleware::from_fn(apply_file_policy))
 }
 
 fn serve_page(path: &Path) -> MethodRouter<AppState> {
     get_service(ServeFile::new(path).precompressed_br().precompressed_gzip())
 }
 
-async fn set_file_headers(request: Request, next: Next) -> Response {
+async fn apply_file_policy(request: Request, next: Next) -> Response {
     let path = request.uri().path();
+    if path.len() > MAX_PATH_BYTES {
+        return reject_path().await.into_response();
+    }
     let policy = if path.starts_with("/live/") {
         DISPLAY_POLICY
     } else {
