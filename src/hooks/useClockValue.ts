@@ -1,14 +1,19 @@
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 
-const TICK_INTERVAL_MS = 1000;
+const DEFAULT_TICK_INTERVAL_MS = 1000;
 
-// An interval, unlike one long timeout, stays correct when the device sleeps or its clock changes.
-function subscribeToClock(listener: () => void): () => void {
-  const interval = setInterval(listener, TICK_INTERVAL_MS);
-  return () => clearInterval(interval);
-}
-
-/** Returns `getValue(now)`, and renders again within a second of its result changing. */
-export function useClockValue<Value extends string | number | boolean>(getValue: (now: number) => Value): Value {
+/** Returns `getValue(now)`, and renders again within `tickIntervalMs` of its result changing. */
+export function useClockValue<Value extends string | number | boolean>(
+  getValue: (now: number) => Value,
+  tickIntervalMs = DEFAULT_TICK_INTERVAL_MS,
+): Value {
+  // An interval, unlike one long timeout, stays correct when the device sleeps or its clock changes.
+  const subscribeToClock = useCallback(
+    (listener: () => void) => {
+      const interval = setInterval(listener, tickIntervalMs);
+      return () => clearInterval(interval);
+    },
+    [tickIntervalMs],
+  );
   return useSyncExternalStore(subscribeToClock, () => getValue(Date.now()));
 }

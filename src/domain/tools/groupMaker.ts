@@ -1,5 +1,6 @@
-import { clamp } from 'es-toolkit';
+import { clamp, uniq } from 'es-toolkit';
 
+import { formatCount } from '../formatCount';
 import { shuffleItems, type Random } from './random';
 
 export const MIN_GROUPING_VALUE = 2;
@@ -20,4 +21,11 @@ export function makeGroups(studentIds: readonly string[], grouping: Grouping, ra
   const length = getGroupCount(studentIds.length, grouping);
   const shuffledIds = shuffleItems(studentIds, random);
   return Array.from({ length }, (_, groupIndex) => shuffledIds.filter((_id, index) => index % length === groupIndex));
+}
+
+/** "8 groups of 3 or 4". */
+export function describeGroupSizes(studentCount: number, grouping: Grouping): string {
+  const groupCount = getGroupCount(studentCount, grouping);
+  const sizes = uniq([Math.floor(studentCount / groupCount), Math.ceil(studentCount / groupCount)]);
+  return `${formatCount(groupCount, 'group')} of ${sizes.join(' or ')}`;
 }

@@ -19,7 +19,8 @@ export function resetRound(round: PickerRound): PickerRound {
 export function pickStudent(round: PickerRound, presentIds: readonly string[], random: Random): PickerRound {
   const pickedIds = difference(presentIds, round.pickedIds).length === 0 ? [] : round.pickedIds;
   const waitingIds = difference(presentIds, pickedIds);
-  const candidateIds = waitingIds.length > 1 && round.lastPickedId ? without(waitingIds, round.lastPickedId) : waitingIds;
+  const candidateIds =
+    waitingIds.length > 1 && round.lastPickedId ? without(waitingIds, round.lastPickedId) : waitingIds;
   const pickedId = candidateIds[pickIndex(candidateIds.length, random)];
 
   return pickedId === undefined ? round : { pickedIds: [...pickedIds, pickedId], lastPickedId: pickedId };

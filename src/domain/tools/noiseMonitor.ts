@@ -51,7 +51,8 @@ function countDown(remainingMs: number): number {
 
 function updateZone(monitor: NoiseMonitor, measuredZone: NoiseZone): Pick<NoiseMonitor, 'zone' | 'zoneMismatchMs'> {
   const zoneMismatchMs = monitor.zoneMismatchMs + SAMPLE_INTERVAL_MS;
-  const isSettled = measuredZone === monitor.zone || measuredZone === 'tooLoud' || zoneMismatchMs >= ZONE_CHANGE_DELAY_MS;
+  const isSettled =
+    measuredZone === monitor.zone || measuredZone === 'tooLoud' || zoneMismatchMs >= ZONE_CHANGE_DELAY_MS;
   return isSettled ? { zone: measuredZone, zoneMismatchMs: 0 } : { zone: monitor.zone, zoneMismatchMs };
 }
 

@@ -6,9 +6,7 @@ export const MAX_TIMER_MS = 100 * millisecondsInMinute - millisecondsInSecond;
 
 /** `durationMs` is what Reset returns to. `totalMs` also counts the added minutes, and fills the ring. */
 export type Timer = { durationMs: number; totalMs: number } & (
-  | { status: 'idle' | 'finished' }
-  | { status: 'running'; deadline: number }
-  | { status: 'paused'; remainingMs: number }
+  { status: 'idle' | 'finished' } | { status: 'running'; deadline: number } | { status: 'paused'; remainingMs: number }
 );
 
 export function createTimer(durationMs: number): Timer {

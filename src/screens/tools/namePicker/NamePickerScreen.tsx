@@ -1,5 +1,53 @@
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/common/Button';
+import { ButtonRow } from '@/components/common/ButtonRow';
+
+import { StudentsGate, type StudentToolProps } from '../shared/StudentsGate';
+import { ToolLayout } from '../shared/ToolLayout';
+import { useToolAward } from '../shared/useToolAward';
+import { PickerScene } from './PickerScene';
+import { RoundProgress } from './RoundProgress';
+import { useNamePicker } from './useNamePicker';
+
+function NamePicker({ classroom, presentStudents }: StudentToolProps): ReactNode {
+  const { isPicking, winner, pickedStudents, pickName, startNewRound } = useNamePicker(classroom.id, presentStudents);
+  const { openAwardSheet, awardOverlay } = useToolAward(classroom);
+
+  return (
+    <ToolLayout
+      subtitle={classroom.name}
+      renderStage={(size) => (
+        <PickerScene size={size} students={presentStudents} isPicking={isPicking} winner={winner} />
+      )}
+      overlay={awardOverlay}
+      settings={
+        <RoundProgress pickedStudents={pickedStudents} presentCount={presentStudents.length} onReset={startNewRound} />
+      }
+      actions={
+        <ButtonRow>
+          <Button
+            grow
+            variant={winner ? 'tonal' : 'primary'}
+            icon="shuffle"
+            label={winner ? 'Pick again' : 'Pick a name'}
+            loading={isPicking}
+            onPress={pickName}
+          />
+          {winner && (
+            <Button
+              grow
+              icon="star-outline"
+              label="Award points"
+              onPress={() => openAwardSheet({ students: [winner], scope: 'student' })}
+            />
+          )}
+        </ButtonRow>
+      }
+    />
+  );
+}
+
 export function NamePickerScreen(): ReactNode {
-  return null;
+  return <StudentsGate>{(props) => <NamePicker {...props} />}</StudentsGate>;
 }

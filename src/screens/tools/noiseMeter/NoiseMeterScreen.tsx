@@ -1,5 +1,65 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { useShowToast } from '@/context/ToastContext';
+import { calibrateThreshold, DEFAULT_THRESHOLD_DB } from '@/domain/tools/noiseLevel';
+import { useStoredValue } from '@/hooks/useStoredValue';
+
+import { AccessGate } from '../shared/AccessGate';
+import { ToolLayout } from '../shared/ToolLayout';
+import { useToolRoute } from '../shared/useToolRoute';
+import { MicrophoneMessage } from './MicrophoneMessage';
+import { NoiseScene } from './NoiseScene';
+import { ThresholdCard } from './ThresholdCard';
+import { useNoiseMonitor } from './useNoiseMonitor';
+
+function NoiseMeter(): ReactNode {
+  const showToast = useShowToast();
+  const { isFullScreen } = useToolRoute();
+  const [isListening, setIsListening] = useState(true);
+  const [threshold, setThreshold] = useStoredValue('tools.noiseThreshold.v1', DEFAULT_THRESHOLD_DB);
+  const { monitor, failure, retry } = useNoiseMonitor(isListening, threshold);
+  const recentLevels = monitor?.recentLevels ?? [];
+  const zone = monitor?.zone ?? 'off';
+
+  function calibrate(): void {
+    const calibratedThreshold = calibrateThreshold(recentLevels);
+    setThreshold(calibratedThreshold);
+    showToast(`Fox now wakes at ${calibratedThreshold} dB, a little above this room`);
+  }
+
+  if (failure) return <MicrophoneMessage failure={failure} onRetry={retry} />;
+
+  return (
+    <ToolLayout
+      keepsScreenAwake={isListening}
+      renderStage={(size) => <NoiseScene zone={zone} size={size} />}
+      settings={
+        <ThresholdCard level={monitor && Math.round(monitor.level)} threshold={threshold} onChange={setThreshold} />
+      }
+      actions={
+        <ButtonRow>
+          {!isFullScreen && (
+            <Button variant="outline" label="Calibrate" disabled={recentLevels.length === 0} onPress={calibrate} />
+          )}
+          <Button
+            grow
+            variant={isListening ? 'tonal' : 'primary'}
+            icon={isListening ? 'mic-off-outline' : 'mic-outline'}
+            label={isListening ? 'Stop listening' : 'Start listening'}
+            onPress={() => setIsListening(!isListening)}
+          />
+        </ButtonRow>
+      }
+    />
+  );
+}
 
 export function NoiseMeterScreen(): ReactNode {
-  return null;
+  return (
+    <AccessGate>
+      <NoiseMeter />
+    </AccessGate>
+  );
 }

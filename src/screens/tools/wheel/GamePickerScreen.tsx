@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { WheelPicker } from './WheelPicker';
+
 export function GamePickerScreen(): ReactNode {
-  return null;
+  return <WheelPicker kind="game" prompt="What shall we play?" resultCaption="Let’s play" />;
 }

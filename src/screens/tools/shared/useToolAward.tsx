@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AwardSheet } from '@/components/award/AwardSheet';
+import { UndoSnackbar } from '@/components/award/UndoSnackbar';
+import { Confetti } from '@/components/effects/Confetti';
+import type { AwardRecipients } from '@/domain/awards';
+import type { Classroom } from '@/domain/types';
+import { useAwardPoints } from '@/hooks/useAwardPoints';
+import { CONTENT_WIDTHS, spacing } from '@/theme/spacing';
+
+interface ToolAward {
+  openAwardSheet: (recipients: AwardRecipients) => void;
+  /** The sheet, the confetti and Undo: the `overlay` of a `ToolLayout`. */
+  awardOverlay: ReactNode;
+}
+
+export function useToolAward(classroom: Classroom): ToolAward {
+  const awardControls = useAwardPoints(classroom);
+  const [recipients, setRecipients] = useState<AwardRecipients>();
+  const { undoableAward, requireAccess, awardPoints } = awardControls;
+
+  return {
+    openAwardSheet(nextRecipients) {
+      if (requireAccess()) setRecipients(nextRecipients);
+    },
+    awardOverlay: (
+      <>
+        {undoableAward && <Confetti key={undoableAward.batchId} radius={180} />}
+        <View style={styles.snackbar}>
+          <UndoSnackbar awardControls={awardControls} />
+        </View>
+        {recipients && (
+          <AwardSheet
+            classroom={classroom}
+            recipients={recipients}
+            onPick={(behaviour) => awardPoints(behaviour, recipients)}
+            onClose={() => setRecipients(undefined)}
+          />
+        )}
+      </>
+    ),
+  };
+}
+
+const styles = StyleSheet.create({
+  snackbar: { alignSelf: 'center', width: '100%', maxWidth: CONTENT_WIDTHS.narrow, paddingHorizontal: spacing.sm },
+});
