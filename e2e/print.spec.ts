@@ -15,6 +15,7 @@ const CLASS_SIZES = [
   { studentCount: 1, groupCount: 0 },
   { studentCount: 26, groupCount: 6 },
   { studentCount: 60, groupCount: 0 },
+  { studentCount: 60, groupCount: 7 },
   { studentCount: 60, groupCount: 20 },
 ];
 

@@ -48,9 +48,9 @@ export function formatRelativeDate(localDate: string, today: string): string {
   return isSameYear(localDate, today) ? formatLongDate(localDate) : formatLocalDate(localDate, 'EEEE d MMMM yyyy');
 }
 
-/** "11–15 January", "25 January – 3 February", "7 September 2026 – 15 January 2027". */
+/** "11–15 January", "25 January – 3 February", "7 Sep 2026 – 15 Jan 2027". */
 export function formatDateRange({ from, to }: DateRange): string {
-  if (!isSameYear(from, to)) return `${formatLocalDate(from, 'd MMMM yyyy')} – ${formatLocalDate(to, 'd MMMM yyyy')}`;
+  if (!isSameYear(from, to)) return `${formatLocalDate(from, 'd MMM yyyy')} – ${formatLocalDate(to, 'd MMM yyyy')}`;
   const end = formatLocalDate(to, 'd MMMM');
   if (from === to) return end;
   const isSameMonth = formatLocalDate(from, 'M') === formatLocalDate(to, 'M');

@@ -41,7 +41,7 @@ const DAYS_IN_WEEK = 7;
 const SCHOOL_DAY_COUNT = 5;
 const MAX_AXIS_LABEL_COUNT = 5;
 /** The digits that fit side by side across the narrowest chart. */
-const MAX_DIGIT_COUNT = 36;
+const MAX_DIGIT_COUNT = 34;
 
 export interface ChartBar {
   /** The first day of the bar's unit. */
@@ -126,6 +126,8 @@ export function getUpcomingDayLabels({ hasWeekdayLabels, dateRange, bars }: Poin
 export function describeBestBar({ unit, hasWeekdayLabels, bars }: PointsChart, today: string): string {
   const [bestBar, ...tiedBars] = bars.filter((bar) => bar.isBest);
   if (!bestBar || tiedBars.length > 0 || bars.length === 1) return `Points by ${unit}`;
-  if (unit === 'day' && bestBar.date === today) return 'Today is your best day';
-  return `${hasWeekdayLabels ? formatLocalDate(bestBar.date, 'EEEE') : bestBar.name} was your best ${unit}`;
+  if (unit === 'week') return `Your best week began ${formatLocalDate(bestBar.date, 'd MMMM')}`;
+  if (unit !== 'day') return `Your best ${unit}: ${bestBar.name}`;
+  if (bestBar.date === today) return 'Today is your best day';
+  return `${formatLocalDate(bestBar.date, hasWeekdayLabels ? 'EEEE' : 'd MMMM')} was your best day`;
 }

@@ -15,7 +15,7 @@ const BASE_STYLES = `
   * { box-sizing: border-box; margin: 0; padding: 0; min-width: 0; }
   html { -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   body { font: 16px/1.3 ${regular}, sans-serif; color: var(--text); background: var(--surface); overflow-wrap: anywhere; }
-  h1, h2, b { font-family: ${bold}, sans-serif; font-weight: normal; }
+  h1, h2, b { font-family: ${bold}, sans-serif; }
   .page { display: flex; flex-direction: column; overflow: hidden; break-inside: avoid; }
   .page + .page { break-before: page; }
   .symbols { display: none; }
@@ -43,8 +43,9 @@ interface DocumentOptions {
  */
 export function buildDocument({ title, format, assets, styles, pages }: DocumentOptions): PrintDocument {
   const { width, height } = format.pixelSize;
+  // The weight range prevents synthetic bold, while other scripts still fall back to a bold system font.
   const fontFaces = Object.entries(assets.fonts).map(
-    ([family, dataUri]) => `@font-face { font-family: ${family}; src: url(${dataUri}); }`,
+    ([family, dataUri]) => `@font-face { font-family: ${family}; font-weight: 400 800; src: url(${dataUri}); }`,
   );
   const pageStyles = `
     @page { size: ${format.paperSize} ${format.orientation}; margin: 0; }

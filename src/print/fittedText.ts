@@ -6,7 +6,7 @@ import { fitText, FITTED_LINE_HEIGHT, type FittedText } from '@/domain/textFit';
 import { html, type Html } from './html';
 
 /** In CSS pixels. Below it, breaking a word reads better than shrinking it further. */
-const MIN_LEGIBLE_FONT_SIZE = 9;
+const MIN_LEGIBLE_FONT_SIZE = 10;
 
 interface TextBox extends Size {
   maxFontSize: number;
@@ -14,7 +14,7 @@ interface TextBox extends Size {
 
 function fitLegibly(text: string, box: TextBox): FittedText {
   const fitted = fitText(text, box, box.maxFontSize);
-  if (fitted.fontSize >= MIN_LEGIBLE_FONT_SIZE) return fitted;
+  if (fitted.fontSize >= MIN_LEGIBLE_FONT_SIZE || text.includes(' ')) return fitted;
 
   const graphemes = [...splitGraphemes(text)];
   graphemes.splice(Math.ceil(graphemes.length / 2), 0, ' ');

@@ -88,6 +88,7 @@ export function BarChart({ chart, maxBarHeight }: BarChartProps): ReactNode {
   const { colors } = useDesignTokens();
   const today = useToday().localDate;
   const upcomingDayLabels = getUpcomingDayLabels(chart);
+  const isNarrow = chart.bars.length > MAX_WIDE_BAR_COUNT;
   const axisLabels = [
     ...chart.bars.map(({ date, axisLabel, isBest }) => ({
       text: chart.hasWeekdayLabels && date === today ? 'Today' : axisLabel,
@@ -97,10 +98,10 @@ export function BarChart({ chart, maxBarHeight }: BarChartProps): ReactNode {
   ];
 
   return (
-    <View>
+    <View style={isNarrow && styles.inset}>
       <View style={[styles.plot, { height: maxBarHeight + VALUE_HEIGHT, borderColor: colors.border }]}>
         {chart.bars.map((bar) => (
-          <Bar key={bar.date} bar={bar} maxBarHeight={maxBarHeight} isNarrow={chart.bars.length > MAX_WIDE_BAR_COUNT} />
+          <Bar key={bar.date} bar={bar} maxBarHeight={maxBarHeight} isNarrow={isNarrow} />
         ))}
         <View style={{ flex: upcomingDayLabels.length }} />
       </View>
@@ -123,6 +124,8 @@ export function BarChart({ chart, maxBarHeight }: BarChartProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // The labels of the outer bars are wider than their columns.
+  inset: { paddingHorizontal: spacing.compact },
   plot: { flexDirection: 'row', borderBottomWidth: 1 },
   column: { flex: 1, alignItems: 'center' },
   barColumn: { justifyContent: 'flex-end', gap: spacing.xs },

@@ -10,8 +10,8 @@ import { GAP } from './boardStyles';
 /** The row's padding and the gaps between its parts, as in the `.row` style. */
 const SPACING = 8;
 /** Multiples of the row's height, or of less in a narrow row. */
-const PROPORTIONS = { avatar: 0.84, font: 0.46, badgeFont: 0.4, rank: 0.7 };
-const MIN_ASPECT_RATIO = 4.4;
+const PROPORTIONS = { avatar: 0.84, nickname: 0.8, font: 0.46, badgeFont: 0.4, rank: 0.7 };
+const MIN_ASPECT_RATIO = 5.5;
 
 export function renderStudentRow(student: Student, { width, height }: Size, rank?: number): Html {
   const size = Math.min(height, width / MIN_ASPECT_RATIO);
@@ -26,7 +26,7 @@ export function renderStudentRow(student: Student, { width, height }: Size, rank
     ${rank && html`<span class="number rank" style="width: ${rankWidth}px">${rank}</span>`}
     ${renderAvatar(student.avatarId, avatarSize)}
     <b
-      >${renderFittedText(student.nickname, { width: width - fixedWidth, height: height - 4, maxFontSize: fontSize })}</b
+      >${renderFittedText(student.nickname, { width: width - fixedWidth, height: height * PROPORTIONS.nickname, maxFontSize: fontSize })}</b
     >
     ${renderBadge(student.earnedPoints, `font-size: ${badgeFontSize}px`)}
   </div>`;

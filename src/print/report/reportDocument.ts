@@ -13,10 +13,11 @@ import { renderAvatar, renderIcon, renderImage } from '../elements';
 import { renderFittedText } from '../fittedText';
 import { html, type Html } from '../html';
 import { getPageFormat, type PaperSize } from '../paper';
-import { renderBehaviourBars, renderChart, renderEntries } from './reportSections';
+import { renderSections } from './reportSections';
 import { REPORT_STYLES } from './reportStyles';
 
 const AVATAR_SIZE = 128;
+const MAX_NOTE_LINE_COUNT = 16;
 const GREETING_BOX = { width: 520, height: 60, maxFontSize: 48 };
 
 const KPI_STYLES = {
@@ -79,27 +80,10 @@ function renderPage(content: ReportContent, { teacherName, today }: ReportDocume
       <span class="secondary">Student report · ${formatDateRange(content.chart.dateRange)}</span>
     </header>
     ${renderGreeting(content)} ${renderKpis(content)}
-    <div class="sections">
-      <section>
-        <h2>What we noticed</h2>
-        ${renderBehaviourBars(content.behaviourTotals)}
-      </section>
-      <section>
-        <h2>Points by ${content.chart.unit}</h2>
-        ${renderChart(content.chart)}
-      </section>
-      <section>
-        <h2>Latest points</h2>
-        ${renderEntries(content.latestAwards, 'More to come.')}
-      </section>
-      <section>
-        <h2>Rewards chosen</h2>
-        ${renderEntries(content.latestRedemptions, 'None in this period.')}
-      </section>
-    </div>
+    <div class="sections">${renderSections(content)}</div>
     <section class="note">
       <h2>A note from your teacher</h2>
-      <div class="note-lines">${Array.from({ length: 8 }, () => html`<hr />`)}</div>
+      <div class="note-lines">${Array.from({ length: MAX_NOTE_LINE_COUNT }, () => html`<hr />`)}</div>
     </section>
     <div class="scenery">${renderImage('treeline')}</div>
     <footer class="secondary">

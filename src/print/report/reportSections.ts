@@ -1,7 +1,7 @@
 import { getCatalogueIcon, type CatalogueIcon } from '@/constants/icons';
 import { formatShortDate } from '@/domain/dates';
 import { getUpcomingDayLabels, type PointsChart } from '@/domain/pointsChart';
-import type { ReportEntry } from '@/domain/reportContent';
+import type { ReportContent, ReportEntry } from '@/domain/reportContent';
 import { sumPoints, type BehaviourTotal } from '@/domain/stats';
 import { LIGHT_ACCENTS } from '@/theme/accents';
 
@@ -36,9 +36,8 @@ function getBehaviourRows(totals: BehaviourTotal[]): BehaviourRow[] {
   ];
 }
 
-export function renderBehaviourBars(totals: BehaviourTotal[]): Html {
+function renderBehaviourBars(totals: BehaviourTotal[]): Html {
   const rows = getBehaviourRows(totals);
-  if (rows.length === 0) return html`<p class="secondary">No points in this period.</p>`;
   const maxPoints = Math.max(...rows.map(({ points }) => points));
 
   const cells = rows.map(({ name, icon, points }) => {
@@ -51,7 +50,7 @@ export function renderBehaviourBars(totals: BehaviourTotal[]): Html {
   return html`<div class="behaviours">${cells}</div>`;
 }
 
-export function renderChart(chart: PointsChart): Html {
+function renderChart(chart: PointsChart): Html {
   const bars = chart.bars.map(({ fraction, isBest, valueLabel, axisLabel }) => {
     const barStyle = `height: ${Math.ceil(fraction * MAX_BAR_HEIGHT)}px`;
     return html`<div class="chart-column ${isBest && 'best'}">
@@ -66,8 +65,8 @@ export function renderChart(chart: PointsChart): Html {
   return html`<div class="chart">${bars}${upcomingDays}</div>`;
 }
 
-export function renderEntries(entries: ReportEntry[], emptyMessage: string): Html {
-  if (entries.length === 0) return html`<p class="secondary">${emptyMessage}</p>`;
+function renderEntries(entries: ReportEntry[]): Html {
+  if (entries.length === 0) return html`<p class="secondary">None in this period.</p>`;
   return html`${entries.map(
     ({ localDate, name, figure }) =>
       html`<div class="entry">
@@ -76,4 +75,25 @@ export function renderEntries(entries: ReportEntry[], emptyMessage: string): Htm
         <span class="number">${figure}</span>
       </div>`,
   )}`;
+}
+
+function renderSection(title: string, body: Html): Html {
+  return html`<section>
+    <h2>${title}</h2>
+    ${body}
+  </section>`;
+}
+
+/** A period without points gets no empty charts, which leaves the page to the teacher's note. */
+export function renderSections(content: ReportContent): Html[] {
+  const { behaviourTotals, chart, latestAwards, latestRedemptions } = content;
+  const rewardSection = renderSection('Rewards chosen', renderEntries(latestRedemptions));
+  if (behaviourTotals.length === 0) return latestRedemptions.length > 0 ? [rewardSection] : [];
+
+  return [
+    renderSection('What we noticed', renderBehaviourBars(behaviourTotals)),
+    renderSection(`Points by ${chart.unit}`, renderChart(chart)),
+    renderSection('Latest points', renderEntries(latestAwards)),
+    rewardSection,
+  ];
 }

@@ -5,7 +5,6 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { useDesignTokens } from '@/context/AppearanceContext';
-import { formatCount } from '@/domain/formatCount';
 import { usePrintAssets } from '@/hooks/usePrintAssets';
 import { buildBoardDocument, type BoardPages } from '@/print/board/boardDocument';
 import { PAPER_SIZES } from '@/print/paper';
@@ -17,7 +16,7 @@ import { spacing } from '@/theme/spacing';
 import { DocumentView } from './DocumentView';
 
 /** Of the area for the page. It is the same for every format, so that the controls beneath never move. */
-const STAGE_ASPECT_RATIO = 1.32;
+const STAGE_ASPECT_RATIO = 1.41;
 
 interface BoardPreviewProps {
   boardPages: BoardPages;
@@ -35,7 +34,7 @@ export function BoardPreview({ boardPages, width }: BoardPreviewProps): ReactNod
   const stageWidth = width - 2 * spacing.md;
   const stageHeight = stageWidth / STAGE_ASPECT_RATIO;
   const scale = Math.min(stageWidth / format.pixelSize.width, stageHeight / format.pixelSize.height);
-  const pageCaption = pages.length > 1 ? `page ${pageIndex + 1} of ${pages.length}` : formatCount(1, 'page');
+  const pageCaption = pages.length > 1 ? `page ${pageIndex + 1} of ${pages.length}` : '1 page';
 
   return (
     <View style={[styles.panel, { width, backgroundColor: colors.surfaceMuted }]}>

@@ -8,7 +8,7 @@ import { FieldError } from '@/components/common/FieldError';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { PaperSizeSection } from '@/components/reports/PaperSizeSection';
+import { PaperSizeControl } from '@/components/reports/PaperSizeControl';
 import { BOARD_SORT_OPTIONS, parseBoardOptions, type BoardOptions } from '@/domain/boardLayout';
 import type { Classroom } from '@/domain/types';
 import { useContentWidth } from '@/hooks/useContentWidth';
@@ -92,7 +92,7 @@ export function BoardPrintForm({ header, classroom, onPresent }: BoardPrintFormP
               />
             )}
           </Section>
-          <PaperSizeSection />
+          <PaperSizeControl />
           {isSideBySide && buttons}
         </View>
       </View>

@@ -69,6 +69,12 @@ export function LayoutPicker({ layout, onChange }: LayoutPickerProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
+  card: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.compact,
+  },
   stackedCard: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md },
 });

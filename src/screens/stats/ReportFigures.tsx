@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Grid } from '@/components/common/Grid';
@@ -21,11 +22,15 @@ const TWO_COLUMN_MIN_WIDTH = 660;
 function EntryCard({ title, entries }: { title: string; entries: ReportEntry[] }): ReactNode {
   return (
     <TitledCard title={title}>
-      <View role="list">
-        {entries.map(({ name, localDate, figure }, index) => (
-          <FigureRow key={index} title={name} caption={formatShortDate(localDate)} figure={figure} />
-        ))}
-      </View>
+      {entries.length === 0 ? (
+        <AppText color="textSecondary">None in this period.</AppText>
+      ) : (
+        <View role="list">
+          {entries.map(({ name, localDate, figure }, index) => (
+            <FigureRow key={index} title={name} caption={formatShortDate(localDate)} figure={figure} />
+          ))}
+        </View>
+      )}
     </TitledCard>
   );
 }
@@ -54,8 +59,10 @@ export function ReportFigures({ content }: { content: ReportContent }): ReactNod
       {topBehaviour && (
         <ChartCard title={`${formatCount(points, 'point')} ${rangePhrase}`} chart={chart} maxBarHeight={104} />
       )}
-      {latestAwards.length > 0 && <EntryCard title="Latest points" entries={latestAwards} />}
-      {latestRedemptions.length > 0 && <EntryCard title="Rewards chosen" entries={latestRedemptions} />}
+      {topBehaviour && <EntryCard title="Latest points" entries={latestAwards} />}
+      {(topBehaviour || latestRedemptions.length > 0) && (
+        <EntryCard title="Rewards chosen" entries={latestRedemptions} />
+      )}
     </Grid>
   );
 }

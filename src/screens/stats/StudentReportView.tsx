@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { Screen } from '@/components/common/Screen';
-import { PaperSizeSection } from '@/components/reports/PaperSizeSection';
+import { PaperSizeControl } from '@/components/reports/PaperSizeControl';
 import { StudentPointsSummary } from '@/components/students/StudentPointsSummary';
 import { describeClassAndGroup } from '@/domain/reportContent';
 import type { StatsRange } from '@/domain/statsRange';
@@ -58,7 +58,7 @@ export function StudentReportView(props: StudentReportViewProps): ReactNode {
       {content && (
         <>
           <ReportFigures content={content} />
-          <PaperSizeSection />
+          <PaperSizeControl />
         </>
       )}
     </Screen>
