@@ -27,7 +27,7 @@ function readDataUri(blob: Blob): Promise<string> {
 /** expo-print would print the app's own page, so the document gets an invisible frame. */
 async function printDocument({ title, html }: PrintDocument): Promise<void> {
   const frame = document.createElement('iframe');
-  // A frame with `display: none` is not laid out, and so loads no fonts.
+  // A frame with `display: none` prints blank in some browsers.
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
   frame.title = title;
   frame.srcdoc = html;
@@ -38,6 +38,7 @@ async function printDocument({ title, html }: PrintDocument): Promise<void> {
 
   const frameWindow = frame.contentWindow;
   if (!frameWindow) throw new Error('The print frame has no contentWindow');
+  frameWindow.document.fonts.forEach((font) => void font.load());
   await frameWindow.document.fonts.ready;
 
   // Browsers name a saved PDF after the top-level page.
