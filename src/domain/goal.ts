@@ -4,7 +4,7 @@ import type { IllustrationName } from '@/constants/illustrations';
 
 import type { Goal } from './types';
 
-const STAGE_ILLUSTRATIONS = ['goalStage1', 'goalStage2', 'goalStage3', 'goalStage4', 'goalStage5'] as const;
+export const STAGE_ILLUSTRATIONS = ['goalStage1', 'goalStage2', 'goalStage3', 'goalStage4', 'goalStage5'] as const;
 
 /** Returns the progress from 0 to 1. */
 export function getGoalFraction(goal: Goal): number {

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import { useDesignTokens } from '@/context/AppearanceContext';
+import { announceMessage } from '@/services/screenReader';
 import { radius } from '@/theme/radius';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/spacing';
 
@@ -37,7 +38,7 @@ export function ReorderableList<Item extends { id: string }>({
   const moveItem = (item: Item, toIndex: number): void => {
     const otherItems = items.filter(({ id }) => id !== item.id);
     onReorder([...otherItems.slice(0, toIndex), item, ...otherItems.slice(toIndex)]);
-    AccessibilityInfo.announceForAccessibility(`${getLabel(item)} is now ${toIndex + 1} of ${items.length}`);
+    announceMessage(`${getLabel(item)} is now ${toIndex + 1} of ${items.length}`);
   };
 
   const renderArrows = (item: Item, index: number): ReactNode => (

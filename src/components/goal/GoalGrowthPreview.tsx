@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Illustration } from '@/components/common/Illustration';
 import { useDesignTokens } from '@/context/AppearanceContext';
+import { STAGE_ILLUSTRATIONS } from '@/domain/goal';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
-
-const STAGES = ['goalStage1', 'goalStage2', 'goalStage3', 'goalStage4', 'goalStage5'] as const;
 
 /** The goal's illustration at each stage of progress. */
 export function GoalGrowthPreview(): ReactNode {
@@ -14,7 +13,7 @@ export function GoalGrowthPreview(): ReactNode {
 
   return (
     <View style={[styles.row, { backgroundColor: colors.primaryContainer }]}>
-      {STAGES.map((stage, index) => (
+      {STAGE_ILLUSTRATIONS.map((stage, index) => (
         <Illustration key={stage} name={stage} width={44 + index * 7} />
       ))}
     </View>

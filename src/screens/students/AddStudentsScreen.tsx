@@ -1,5 +1,130 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-export function AddStudentsScreen(): ReactNode {
-  return null;
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { FieldError } from '@/components/common/FieldError';
+import { Icon } from '@/components/common/Icon';
+import { Screen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { TextField } from '@/components/common/TextField';
+import { getCapacityError } from '@/domain/capacity';
+import { formatCount } from '@/domain/formatCount';
+import { parseRoster, type RosterOptions } from '@/domain/roster';
+import { assignAvatars, buildStudentDrafts, type DraftEdits } from '@/domain/studentDrafts';
+import { getActiveStudents } from '@/domain/students';
+import type { OperationInput } from '@/domain/types';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { useEnqueueOperations } from '@/hooks/useEnqueueOperations';
+import type { ClassroomScreenProps } from '@/navigation/routes';
+import { createId } from '@/services/ids';
+import { spacing } from '@/theme/spacing';
+
+import { RosterPreview } from './RosterPreview';
+import { RosterQuestions } from './RosterQuestions';
+import { SkippedLines } from './SkippedLines';
+
+/** More than a class holds, so that a list just over the limit can be trimmed here, but not a whole school's. */
+const MAX_PREVIEW_COUNT = 100;
+
+export function AddStudentsScreen({ classroom, navigation }: ClassroomScreenProps<'AddStudents'>): ReactNode {
+  const enqueueOperations = useEnqueueOperations();
+  const [text, setText] = useState('');
+  const [options, setOptions] = useState<RosterOptions>({});
+  const [edits, setEdits] = useState<DraftEdits>({});
+  const { discardDialog, allowLeaving } = useDiscardConfirmation(text.trim() !== '');
+
+  const students = getActiveStudents(classroom);
+  const roster = parseRoster(text, options);
+  const allDrafts = buildStudentDrafts(roster.names, edits, students);
+  const drafts = assignAvatars(allDrafts.slice(0, MAX_PREVIEW_COUNT), students);
+  const invalidDraft = drafts.find((draft) => draft.issue?.type === 'invalid');
+  const error =
+    getCapacityError(classroom, 'students', Math.max(1, allDrafts.length)) ??
+    (invalidDraft && `Rename or remove “${invalidDraft.nickname}” to continue.`);
+
+  const changeText = (nextText: string): void => {
+    setText(nextText);
+    if (nextText.trim() !== '') return;
+    setOptions({});
+    setEdits({});
+  };
+
+  const addStudents = (): void => {
+    enqueueOperations(
+      ...drafts.map(({ nickname, avatarId }): OperationInput => ({
+        type: 'create_student',
+        classId: classroom.id,
+        studentId: createId(),
+        nickname,
+        avatarId,
+      })),
+    );
+    // The screen stays tappable while it slides away, and must not add the list again.
+    changeText('');
+    allowLeaving();
+    navigation.goBack();
+  };
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Add students" subtitle={classroom.name} dismissal="close" />}
+      footer={
+        <>
+          {error && <FieldError message={error} />}
+          <Button
+            label={allDrafts.length === 0 ? 'Add students' : `Add ${formatCount(allDrafts.length, 'student')}`}
+            disabled={drafts.length === 0 || Boolean(error)}
+            onPress={addStudents}
+          />
+        </>
+      }
+    >
+      <View style={styles.input}>
+        <TextField
+          multiline
+          autoFocus
+          label="Class list"
+          detail="One name on each line"
+          icon="clipboard-outline"
+          placeholder="Type names, or paste them from a register, a spreadsheet or an email"
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          value={text}
+          error={roster.error}
+          onChangeText={changeText}
+          style={styles.textArea}
+        />
+        <View style={styles.note}>
+          <Icon name="shield-checkmark-outline" size={18} color="primary" />
+          <AppText variant="caption" color="textSecondary" style={styles.noteText}>
+            Surnames are dropped and never saved.
+          </AppText>
+        </View>
+      </View>
+      <RosterQuestions roster={roster} onAnswer={(answer) => setOptions({ ...options, ...answer })} />
+      {roster.names.length > 0 && (
+        <>
+          <RosterPreview
+            drafts={drafts}
+            totalCount={allDrafts.length}
+            removedCount={roster.names.length - allDrafts.length}
+            edits={edits}
+            onChange={setEdits}
+          />
+          <SkippedLines lines={roster.skippedLines} />
+        </>
+      )}
+      {discardDialog}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  input: { gap: spacing.sm },
+  textArea: { height: 176 },
+  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.inner, paddingHorizontal: spacing.xs },
+  noteText: { flex: 1 },
+});

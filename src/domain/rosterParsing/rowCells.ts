@@ -1,0 +1,62 @@
+import type { ColumnChoice, NameColumn } from './columns';
+import { classifyHeader, type ColumnKind } from './headers';
+import { isName, STAFF_ROLE, stripDecorations } from './nameText';
+import type { Table } from './table';
+
+/** The text of one student's name. */
+export interface NameCell {
+  text: string;
+  /** Present when `text` comes from a first-name column and the row has a surname column. */
+  surname?: string;
+}
+
+const FORMER_STUDENT_STATUS = /^(inactive|withdrawn|left|leaver|dropped|transferred|archived|(tobe)?deleted)$/i;
+const CONJUNCTION = /(?:^| )(?:and|&) /;
+
+/** Splits "Ana, Ben and Cleo". Two names around a comma are one student's: "Ruiz, Ana". */
+function splitList(cell: string): string[] {
+  const text = stripDecorations(cell);
+  const names = text.split(/[,;]| \/ /).flatMap((part) => part.split(CONJUNCTION));
+  const isList = names.filter((name) => isName(name.trim())).length > (/^[^,]*,[^,]*$/.test(text) ? 2 : 1);
+  return isList && isName(cell) ? names.map((name) => name.trim()) : [cell];
+}
+
+/** Returns a function that lists the students of a row of `table`, with their names taken from `choice`. */
+export function createRowReader(
+  { header, delimiter }: Table,
+  columns: NameColumn[],
+  choice: ColumnChoice,
+): (row: string[]) => NameCell[] {
+  const kinds = header.map(classifyHeader);
+  const getCell = (row: string[], kind: ColumnKind): string => row[kinds.indexOf(kind)] ?? '';
+
+  const readHeadedRow = (row: string[], index: number): NameCell => {
+    const text = row[index] ?? '';
+    const nextCell = row[index + 1] ?? '';
+    if (kinds[index] === 'firstName' || kinds[index] === 'fullName') {
+      const preferredName = getCell(row, 'preferredName');
+      if (isName(preferredName)) return { text: preferredName };
+    }
+    if (kinds[index] === 'firstName') return { text, surname: getCell(row, 'surname') || undefined };
+    // An unquoted "Ruiz, Ana" makes its row one cell longer than the header.
+    return { text: row.length > header.length && isName(nextCell) ? `${text}, ${nextCell}` : text };
+  };
+
+  const readCells = (row: string[]): NameCell[] => {
+    const indexes = choice === 'all' ? columns.map(({ index }) => index) : [choice];
+    if (header.length > 0) return indexes.map((index) => readHeadedRow(row, index));
+    if (delimiter === ',' && choice === 1 && isName(row[0] ?? '') && isName(row[1] ?? '')) {
+      return [{ text: `${stripDecorations(row[0] ?? '')}, ${row[1]}` }];
+    }
+    // A line without the delimiter, such as "Ben Okafor" under "Ruiz, Ana", is a whole name.
+    const cells = row.length === 1 || choice === 'all' ? row : [row[choice] ?? ''];
+    return cells.flatMap(splitList).map((text) => ({ text }));
+  };
+
+  return (row) => {
+    const roleCells = header.length > 0 ? [getCell(row, 'role')] : row.slice(1).filter(() => choice !== 'all');
+    if (roleCells.some((cell) => STAFF_ROLE.test(cell) && cell !== 'Ta')) return [];
+    if (FORMER_STUDENT_STATUS.test(getCell(row, 'status'))) return [];
+    return readCells(row).filter(({ text }) => isName(text));
+  };
+}

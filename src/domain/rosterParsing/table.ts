@@ -1,0 +1,55 @@
+import Papa from 'papaparse';
+
+import { cleanText } from '../text';
+import { findHeaderRowIndex } from './headers';
+
+export interface Table {
+  /** Empty when the text has no header row. */
+  header: string[];
+  /** The rows above the header. */
+  titleRows: string[][];
+  rows: string[][];
+  delimiter?: string;
+}
+
+/** Stands for a run of spaces, which separates columns in text copied from a PDF. */
+const SPACE_RUN_DELIMITER = '\uE000';
+/** In order of preference: a comma is also part of "Ruiz, Ana". */
+const DELIMITERS = ['\t', ';', '|', ',', SPACE_RUN_DELIMITER];
+
+function normalizeText(text: string): string {
+  return text
+    .replace(/[\uFEFF\u200E\u200F\u202A-\u202E\u2066-\u2069\uE000]/g, '')
+    .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
+    .replace(/^"?sep=."?\n/i, '')
+    .replace(/ ?<[^<>\s@]+@[^<>\s]+>/g, '')
+    .replace(/[，、،]/g, ',')
+    .replace(/[；؛]/g, ';')
+    .replace(/, (?:Jn?r|Sn?r|II|III|IV)\b\.?/g, '');
+}
+
+function parseRows(text: string, delimiter: string): string[][] {
+  const delimitedText =
+    delimiter === SPACE_RUN_DELIMITER
+      ? text.replace(/(\S)[ \u00A0]{2,}(?=\S)/g, `$1${delimiter}`)
+      : text.replace(/(^|[\t;|,]) +"/gm, '$1"');
+  const { data, errors } = Papa.parse<string[]>(delimitedText, { delimiter, newline: '\n' });
+  // Quotes that are not CSV's, as in `"JJ" Smith`, would join the lines after them into one cell.
+  const rows = errors.length === 0 ? data : delimitedText.split('\n').map((line) => line.split(delimiter));
+  return rows.map((row) => row.map(cleanText)).filter((row) => row.some(Boolean));
+}
+
+/** Splits pasted text into cleaned cells, by the delimiter that reveals a header or else occurs in most rows. */
+export function readTable(pastedText: string): Table {
+  const text = normalizeText(pastedText);
+  const candidates = DELIMITERS.map((delimiter) => ({ delimiter, rows: parseRows(text, delimiter) }));
+
+  for (const { delimiter, rows } of candidates) {
+    const headerIndex = findHeaderRowIndex(rows);
+    const header = rows[headerIndex];
+    if (header) return { header, titleRows: rows.slice(0, headerIndex), rows: rows.slice(headerIndex + 1), delimiter };
+  }
+
+  const delimited = candidates.find(({ rows }) => 2 * rows.filter((row) => row.length > 1).length >= rows.length);
+  return { header: [], titleRows: [], rows: parseRows(text, '\t'), ...delimited };
+}

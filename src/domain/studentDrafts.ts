@@ -1,0 +1,83 @@
+import { uniq } from 'es-toolkit';
+
+import { pickAvatarId } from './avatars';
+import { NICKNAME_RULES } from './classroomSchemas';
+import { getNameKey } from './names';
+import { isCommonFirstName } from './rosterParsing/nameText';
+import type { PersonName } from './rosterParsing/personName';
+import type { Student } from './types';
+import { getTextError } from './validation';
+
+/** The teacher's changes to a preview, by `StudentDraft.key`: a new nickname, or null for a removed student. */
+export type DraftEdits = Partial<Record<string, string | null>>;
+
+export type DraftIssue =
+  /** Blocks saving. */
+  | { type: 'invalid'; message: string }
+  | { type: 'duplicate'; isInClassroom: boolean }
+  | { type: 'doubleName'; fullNickname: string }
+  | { type: 'unsplitName' };
+
+/** A student in the preview of a pasted list. */
+export interface StudentDraft {
+  /** Stays the same while other lines of the list are edited. */
+  key: string;
+  nickname: string;
+  omittedText: string;
+  /** Longer nicknames that the list offers, such as "Sam W" and "Mary Jane". */
+  suggestions: string[];
+  issue?: DraftIssue;
+}
+
+/** Chinese and Korean full names are written without a space. */
+const UNSPLIT_NAME = /^[\p{sc=Han}\p{sc=Hangul}]{3,}$/u;
+
+function getSuggestions({ nickname, omittedText, nextWord }: PersonName): string[] {
+  const initial = /\p{Lu}/u.exec(omittedText)?.[0] ?? /\p{Ll}/u.exec(omittedText)?.[0].toUpperCase();
+  return uniq([initial, nextWord].flatMap((suffix) => (suffix ? [`${nickname} ${suffix}`] : [])));
+}
+
+function getParsingIssue({ nickname, nextWord }: PersonName, isFirstNameList: boolean): DraftIssue | undefined {
+  if (nextWord && (isFirstNameList || isCommonFirstName(nextWord))) {
+    return { type: 'doubleName', fullNickname: `${nickname} ${nextWord}` };
+  }
+  return UNSPLIT_NAME.test(nickname) ? { type: 'unsplitName' } : undefined;
+}
+
+/** Applies `edits` to the parsed `names`, and marks those that need a look before they join `students`. */
+export function buildStudentDrafts(names: PersonName[], edits: DraftEdits, students: Student[]): StudentDraft[] {
+  const isFirstNameList = 2 * names.filter((name) => name.omittedText !== '').length <= names.length;
+  const classroomNameKeys = new Set(students.map((student) => getNameKey(student.nickname)));
+  const seenNameKeys = new Set(classroomNameKeys);
+  const occurrenceCounts = new Map<string, number>();
+
+  return names.flatMap((name) => {
+    const sourceText = `${name.nickname}|${name.omittedText}`;
+    const occurrenceCount = (occurrenceCounts.get(sourceText) ?? 0) + 1;
+    occurrenceCounts.set(sourceText, occurrenceCount);
+    const key = `${sourceText}|${occurrenceCount}`;
+    const edit = edits[key];
+    if (edit === null) return [];
+
+    const nickname = edit ?? name.nickname;
+    const nameKey = getNameKey(nickname);
+    const message = getTextError(nickname, NICKNAME_RULES);
+    let issue = edit === undefined ? getParsingIssue(name, isFirstNameList) : undefined;
+    if (seenNameKeys.has(nameKey)) issue = { type: 'duplicate', isInClassroom: classroomNameKeys.has(nameKey) };
+    if (message) issue = { type: 'invalid', message };
+    seenNameKeys.add(nameKey);
+
+    const omittedText = nickname === name.nickname ? name.omittedText : '';
+    return [{ key, nickname, omittedText, suggestions: getSuggestions(name), issue }];
+  });
+}
+
+/** Gives each of `drafts` an avatar that `students` and the earlier drafts do not have. */
+export function assignAvatars(drafts: StudentDraft[], students: Student[]): (StudentDraft & { avatarId: string })[] {
+  const takenAvatarIds = students.map((student) => student.avatarId);
+  return drafts.map((draft) => {
+    const avatarId = pickAvatarId(takenAvatarIds);
+    takenAvatarIds.push(avatarId);
+    return { ...draft, avatarId };
+  });
+}
