@@ -16,9 +16,10 @@ interface ChipProps extends TouchableProps {
   /** Adds a dot, and colours the chip when it is selected. */
   accent?: AccentName;
   count?: number;
+  dense?: boolean;
 }
 
-export function Chip({ label, selected, accent, count, style, ...touchableProps }: ChipProps): ReactNode {
+export function Chip({ label, selected, accent, count, dense, style, ...touchableProps }: ChipProps): ReactNode {
   const { colors, accents, borderWidth } = useDesignTokens();
   const selectedColor = accent ? accents[accent].strong : colors.primary;
 
@@ -33,6 +34,7 @@ export function Chip({ label, selected, accent, count, style, ...touchableProps 
       <View
         style={[
           styles.chip,
+          dense && styles.dense,
           {
             borderWidth,
             borderColor: selected ? selectedColor : colors.border,
@@ -68,6 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radius.pill,
   },
+  dense: { paddingHorizontal: 10 },
   dot: { width: 10, height: 10, borderRadius: radius.pill },
   label: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
-import { useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLayoutEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -44,7 +44,12 @@ export function Sheet({
   const sheetRef = useRef<ActionSheetRef>(null);
   const contentRef = useModalContentRef(title);
   const insets = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height - insets.top - insets.bottom - spacing.xxl;
+  const [frame, setFrame] = useState({ height: useWindowDimensions().height, resizeCount: 0 });
+  const maxHeight = frame.height - insets.top - insets.bottom - spacing.xxl;
+
+  const trackFrameHeight = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    if (layout.height !== frame.height) setFrame({ height: layout.height, resizeCount: frame.resizeCount + 1 });
+  };
 
   useLayoutEffect(() => sheetRef.current?.show(), []);
 
@@ -59,6 +64,7 @@ export function Sheet({
       backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
       containerStyle={{ ...styles.sheet, backgroundColor: colors.background }}
       indicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
+      ExtraOverlayComponent={<View onLayout={trackFrameHeight} style={styles.frame} />}
       onRequestClose={canClose}
       onClose={onClose}
     >
@@ -98,6 +104,8 @@ export function Sheet({
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
+      {/* The library moves the sheet only when its content changes size, so each rotation changes it by a pixel. */}
+      <View style={{ height: frame.resizeCount % 2 }} />
     </ActionSheet>
   );
 }
@@ -105,6 +113,7 @@ export function Sheet({
 const styles = StyleSheet.create({
   sheet: { maxWidth: SHEET_MAX_WIDTH, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
   handle: { width: 36, height: 4, marginTop: spacing.sm, opacity: 0.5 },
+  frame: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   body: { flexShrink: 1 },
   header: {
     flexDirection: 'row',
