@@ -1,6 +1,6 @@
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import type { ReactNode } from 'react';
-import { number, object, type Schema } from 'yup';
+import { number, object, type AnyObject, type NumberSchema } from 'yup';
 
 import { FormSheet } from '@/components/common/FormSheet';
 import { FormTextField } from '@/components/common/FormTextField';
@@ -8,7 +8,7 @@ import { Grid } from '@/components/common/Grid';
 import { parseWholeNumber } from '@/domain/validation';
 
 /** A blank field counts as 0. Formik passes it as undefined when it validates, and as "" when it submits. */
-function buildFieldSchema(max: number): Schema<number> {
+function buildFieldSchema(max: number): NumberSchema<number, AnyObject, number, 'd'> {
   const message = `Enter 0 to ${max}`;
   return number()
     .transform((_value, input) => (String(input).trim() === '' ? 0 : (parseWholeNumber(String(input)) ?? NaN)))
