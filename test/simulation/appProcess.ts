@@ -33,9 +33,10 @@ export class AppProcess {
       tokenStorage: this.createTokenStorage(),
       runWithLock: device.hasTabs ? (_name, task) => device.runWithLock(this, task) : runWithSyncLock,
     });
+    const recordsAtStartUp = environment.oracle.getStoredRecords(device);
     this.session.state.subscribe(({ connection }, previousState) => {
       if (connection && connection.store !== previousState.connection?.store) {
-        environment.oracle.watchScreen(connection.store, device);
+        environment.oracle.watchScreen(connection.store, recordsAtStartUp);
       }
     });
     device.sessionListeners.add(this.restoreSession);

@@ -38,12 +38,19 @@ export class Oracle {
     }
   }
 
-  /** Checks every state of `store` from now on, since a screen could render any of them. */
-  watchScreen(store: TeacherStore, device: Device): void {
+  getStoredRecords(device: Device): OperationRecord[] {
+    return [...this.records.values()].filter((record) => record.isStored && record.device === device);
+  }
+
+  /**
+   * Checks every state of `store` from now on, since a screen could render any of them. It must show
+   * the awards in `recordsAtStartUp`, and keep showing every award that it has shown once.
+   */
+  watchScreen(store: TeacherStore, recordsAtStartUp: OperationRecord[]): void {
     const expectedBatchIds = new Set(
-      this.getStoredRecords(device, store.teacherId).flatMap(({ operation }) =>
-        operation.type === 'award_points' ? [operation.batchId] : [],
-      ),
+      recordsAtStartUp
+        .filter((record) => record.store.teacherId === store.teacherId)
+        .flatMap(({ operation }) => (operation.type === 'award_points' ? [operation.batchId] : [])),
     );
     const checkScreen = (): void => {
       for (const classroom of store.state.getState().data.classrooms) {
@@ -71,7 +78,7 @@ export class Oracle {
   /** Checks, after the queues have drained, what became of the operations stored on `device`. */
   checkOutcomes(store: TeacherStore, device: Device): void {
     const { rejections } = store.state.getState();
-    const records = this.getStoredRecords(device, store.teacherId);
+    const records = this.getStoredRecords(device).filter((record) => record.store.teacherId === store.teacherId);
     for (const { operation } of records) {
       const status = this.server.database.results.get(operation.clientId)?.status;
       const isReported = rejections.some(({ clientId }) => clientId === operation.clientId);
@@ -93,12 +100,6 @@ export class Oracle {
         'Operations reached the server out of order',
       );
     }
-  }
-
-  private getStoredRecords(device: Device, teacherId: string): OperationRecord[] {
-    return [...this.records.values()].filter(
-      (record) => record.isStored && record.device === device && record.store.teacherId === teacherId,
-    );
   }
 
   private checkNoAwardIsMissing(classroom: Classroom, expectedBatchIds: Set<string>): void {
