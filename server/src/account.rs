@@ -89,6 +89,14 @@ pub async fn delete_account(
         }
     }
     let events = increment_versions(&mut transaction, &class_ids).await?;
+    // A pending invitation stays: it belongs to its class's owner, and its code works for any account.
+    sqlx::query!(
+        "DELETE FROM invitations
+         WHERE status <> 'pending' AND email = (SELECT email FROM teachers WHERE id = $1)",
+        teacher_id,
+    )
+    .execute(&mut *transaction)
+    .await?;
     sqlx::query!("DELETE FROM teachers WHERE id = $1", teacher_id)
         .execute(&mut *transaction)
         .await?;

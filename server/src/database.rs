@@ -11,6 +11,10 @@ const CONNECT_TIMEOUT: Duration = Duration::from_secs(10);
 const IDLE_DURATION_BEFORE_PING: Duration = Duration::from_secs(1);
 const MAX_RETRY_COUNT: usize = 10;
 const RETRY_DELAY: Duration = Duration::from_millis(200);
+const SESSION_SETTINGS: [(&str, &str); 1] = [
+    // Releases the row locks of an instance that lost its network in the middle of a transaction.
+    ("idle_in_transaction_session_timeout", "30s"),
+];
 
 pub const BEGIN_SNAPSHOT: &str = "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY";
 
@@ -42,7 +46,7 @@ pub async fn connect_database(config: &Config) -> anyhow::Result<PgPool> {
                 Ok(true)
             })
         })
-        .connect_lazy_with(config.database.clone()))
+        .connect_lazy_with(config.database.clone().options(SESSION_SETTINGS)))
 }
 
 /// Returns the first two characters of the SQLSTATE, if PostgreSQL reported the error.

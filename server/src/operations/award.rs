@@ -4,7 +4,7 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::transaction::Actor;
+use super::actor::Actor;
 use crate::{
     error::ApiResult,
     limits::LimitName,

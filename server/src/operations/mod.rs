@@ -1,5 +1,6 @@
 //! `POST /ops`: the queued writes of a device.
 
+mod actor;
 mod attendance;
 pub mod award;
 mod behaviour;

@@ -5,6 +5,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
+    actor::Actor,
     attendance::SetAttendance,
     award::AwardPoints,
     behaviour::{CreateBehaviour, ReorderBehaviours, UpdateBehaviour},
@@ -17,7 +18,6 @@ use super::{
     student::{CreateStudent, UpdateStudent},
     teacher::UpdateTeacher,
     tool_list::SetToolList,
-    transaction::Actor,
 };
 use crate::{
     error::ApiResult,

@@ -3,7 +3,7 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::transaction::Actor;
+use super::actor::Actor;
 use crate::{
     error::ApiResult,
     rejection::RejectionCode,

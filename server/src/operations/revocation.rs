@@ -5,8 +5,8 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
+    actor::Actor,
     award::{AwardScope, NewBatch, insert_batch},
-    transaction::Actor,
 };
 use crate::{error::ApiResult, limits::LimitName, rejection::RejectionCode, values::Points};
 

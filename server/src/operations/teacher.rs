@@ -3,7 +3,7 @@ use serde::{Deserialize, Serialize};
 use sqlx::{PgConnection, types::Json};
 use utoipa::ToSchema;
 
-use super::transaction::Actor;
+use super::actor::Actor;
 use crate::{
     error::ApiResult,
     values::{Identifier, Name},

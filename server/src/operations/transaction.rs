@@ -1,33 +1,21 @@
 //! Applies a request's operations in one transaction, so a long queue costs one commit.
 
-use std::collections::{BTreeSet, HashMap};
-
-use chrono::{DateTime, Utc};
 use sqlx::{Connection, PgConnection};
 use uuid::Uuid;
 
 use super::{
+    actor::{Actor, lock_actor},
     operation::{Change, ReceivedOperation, TeacherChange},
     results::{OperationResult, record_rejection, register_client_ids},
 };
 use crate::{
-    auth::{TokenHash, build_unauthorized_error},
-    classrooms::{Membership, Role, increment_versions, lock_classrooms},
+    auth::TokenHash,
+    classrooms::increment_versions,
     database::get_sqlstate_class,
     error::{ApiError, ApiResult},
     events::Event,
     rejection::RejectionCode,
 };
-
-/// The acting teacher, whose row and classes the transaction has locked.
-pub struct Actor {
-    pub teacher_id: Uuid,
-    /// `None` while the teacher has a subscription.
-    pub access_ends_at: Option<DateTime<Utc>>,
-    pub memberships: HashMap<Uuid, Membership>,
-    pub changed_class_ids: BTreeSet<Uuid>,
-    pub is_teacher_changed: bool,
-}
 
 pub struct Committed {
     pub results: Vec<OperationResult>,
@@ -41,15 +29,6 @@ enum Attempt {
         index: usize,
         code: RejectionCode,
     },
-}
-
-impl Actor {
-    pub fn get_role(&self, class_id: Uuid) -> ApiResult<Role> {
-        match self.memberships.get(&class_id) {
-            Some(membership) if !membership.is_class_deleted => Ok(membership.role),
-            _ => Err(RejectionCode::ClassNotFound.into()),
-        }
-    }
 }
 
 /// A constraint violation is rare, so it restarts the transaction with that operation rejected.
@@ -116,42 +95,6 @@ async fn attempt_transaction(
         results: results.collect(),
         events,
     }))
-}
-
-async fn lock_actor(
-    connection: &mut PgConnection,
-    TokenHash(token_hash): &TokenHash,
-    operations: &[ReceivedOperation],
-) -> ApiResult<Actor> {
-    let teacher = sqlx::query!(
-        "SELECT id, CASE entitlement
-             WHEN 'trial' THEN trial_ends_at
-             WHEN 'none' THEN coalesce(access_ended_at, trial_ends_at)
-         END AS access_ends_at
-         FROM sessions JOIN teachers ON id = teacher_id WHERE token_hash = $1
-         FOR NO KEY UPDATE OF teachers",
-        token_hash,
-    )
-    .fetch_optional(&mut *connection)
-    .await?
-    .ok_or_else(build_unauthorized_error)?;
-
-    // A change to the teacher can alter every class's `members`, so it yields `None`: lock them all.
-    let class_ids: Option<Vec<Uuid>> = operations
-        .iter()
-        .filter_map(|operation| operation.change.as_ref().ok())
-        .map(|change| match change {
-            Change::Classroom(change) => Some(change.class_id),
-            Change::Teacher(_) => None,
-        })
-        .collect();
-    Ok(Actor {
-        teacher_id: teacher.id,
-        access_ends_at: teacher.access_ends_at,
-        memberships: lock_classrooms(connection, teacher.id, class_ids.as_deref()).await?,
-        changed_class_ids: BTreeSet::new(),
-        is_teacher_changed: false,
-    })
 }
 
 async fn apply_operation(

@@ -141,3 +141,13 @@ async fn deletion_of_a_former_coteacher_changes_the_version_of_classes_with_thei
         previous_snapshot["version"]
     );
 }
+
+#[tokio::test]
+async fn coteacher_deletion_erases_the_accepted_invitation_that_holds_their_email() {
+    let fixture = ClassroomFixture::create().await;
+    let coteacher = fixture.create_coteacher().await;
+
+    coteacher.delete_account(PASSWORD).await;
+
+    assert_eq!(fixture.server.database.count_rows("invitations").await, 0);
+}

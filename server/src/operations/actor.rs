@@ -1,0 +1,69 @@
+use std::collections::{BTreeSet, HashMap};
+
+use chrono::{DateTime, Utc};
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use super::operation::{Change, ReceivedOperation};
+use crate::{
+    auth::{TokenHash, build_unauthorized_error},
+    classrooms::{Membership, Role, lock_classrooms},
+    error::ApiResult,
+    rejection::RejectionCode,
+};
+
+/// The acting teacher, whose row and classes the transaction has locked.
+pub struct Actor {
+    pub teacher_id: Uuid,
+    /// `None` while the teacher has a subscription.
+    pub access_ends_at: Option<DateTime<Utc>>,
+    pub memberships: HashMap<Uuid, Membership>,
+    pub changed_class_ids: BTreeSet<Uuid>,
+    pub is_teacher_changed: bool,
+}
+
+impl Actor {
+    pub fn get_role(&self, class_id: Uuid) -> ApiResult<Role> {
+        match self.memberships.get(&class_id) {
+            Some(membership) if !membership.is_class_deleted => Ok(membership.role),
+            _ => Err(RejectionCode::ClassNotFound.into()),
+        }
+    }
+}
+
+/// Authenticates the request, and locks the teacher and the classes that `operations` name.
+pub async fn lock_actor(
+    connection: &mut PgConnection,
+    TokenHash(token_hash): &TokenHash,
+    operations: &[ReceivedOperation],
+) -> ApiResult<Actor> {
+    let teacher = sqlx::query!(
+        "SELECT id, CASE entitlement
+             WHEN 'trial' THEN trial_ends_at
+             WHEN 'none' THEN coalesce(access_ended_at, trial_ends_at)
+         END AS access_ends_at
+         FROM sessions JOIN teachers ON id = teacher_id WHERE token_hash = $1
+         FOR NO KEY UPDATE OF teachers",
+        token_hash,
+    )
+    .fetch_optional(&mut *connection)
+    .await?
+    .ok_or_else(build_unauthorized_error)?;
+
+    // A change to the teacher can alter every class's `members`, so it yields `None`: lock them all.
+    let class_ids: Option<Vec<Uuid>> = operations
+        .iter()
+        .filter_map(|operation| operation.change.as_ref().ok())
+        .map(|change| match change {
+            Change::Classroom(change) => Some(change.class_id),
+            Change::Teacher(_) => None,
+        })
+        .collect();
+    Ok(Actor {
+        teacher_id: teacher.id,
+        access_ends_at: teacher.access_ends_at,
+        memberships: lock_classrooms(connection, teacher.id, class_ids.as_deref()).await?,
+        changed_class_ids: BTreeSet::new(),
+        is_teacher_changed: false,
+    })
+}
