@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +19,9 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, subtitle, dismissal = 'back', action, inverse }: ScreenHeaderProps): ReactNode {
   const navigation = useNavigation();
+  const route = useRoute();
+  // `canGoBack()` is stale in the render that restores a link after sign-in.
+  const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === route.key);
   const [actionWidth, setActionWidth] = useState(0);
   const color = inverse ? 'onInverseSurface' : 'text';
 
@@ -26,7 +29,7 @@ export function ScreenHeader({ title, subtitle, dismissal = 'back', action, inve
     <View style={styles.header}>
       {/* As wide as the action, which keeps the title centred. */}
       <View style={[styles.side, styles.start, { width: actionWidth }]}>
-        {navigation.canGoBack() && (
+        {!isFirstRoute && (
           <IconButton
             icon={dismissal === 'back' ? 'chevron-back' : 'close'}
             label={dismissal === 'back' ? 'Back' : 'Close'}

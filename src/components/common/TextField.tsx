@@ -5,6 +5,7 @@ import type { IconName } from '@/constants/icons';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
+import { FONT_FAMILIES } from '@/theme/typography';
 
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
@@ -85,6 +86,7 @@ export function TextField({
             styles.input,
             { color: colors.text, fontFamily: typography.body.fontFamily, fontSize: typography.label.fontSize },
             inputProps.multiline && styles.multiline,
+            inputProps.inputMode === 'numeric' && styles.numeric,
             style,
           ]}
         />
@@ -111,5 +113,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { paddingTop: spacing.md, paddingBottom: spacing.md, textAlignVertical: 'top' },
+  numeric: { fontFamily: FONT_FAMILIES.numeral },
   trailing: { justifyContent: 'center', marginRight: spacing.inner },
 });
