@@ -118,7 +118,7 @@ test('stats that are loading, failed or offline', async ({ page, teacher, captur
   await chooseOption(page, 'All time');
   await captureScreen('stats-error', ['phone']);
 
-  await page.context().setOffline(true);
+  await page.route(/\/sync\b/, (route) => route.abort());
   await expect(page.getByRole('heading', { name: 'These figures need a connection' })).toBeVisible();
   await captureScreen('stats-offline-empty', ['phone']);
   await chooseOption(page, 'This week');

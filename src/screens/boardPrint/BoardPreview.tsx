@@ -34,7 +34,7 @@ export function BoardPreview({ boardPages, width }: BoardPreviewProps): ReactNod
   const stageWidth = width - 2 * spacing.md;
   const stageHeight = stageWidth / STAGE_ASPECT_RATIO;
   const scale = Math.min(stageWidth / format.pixelSize.width, stageHeight / format.pixelSize.height);
-  const pageCaption = pages.length > 1 ? `page ${pageIndex + 1} of ${pages.length}` : '1 page';
+  const pageCaption = pages.length > 1 ? `page ${pageIndex + 1} of ${pages.length}` : '1 page · points earned';
 
   return (
     <View style={[styles.panel, { width, backgroundColor: colors.surfaceMuted }]}>
@@ -71,7 +71,7 @@ export function BoardPreview({ boardPages, width }: BoardPreviewProps): ReactNod
           />
         )}
         <AppText variant="caption" color="textSecondary" align="center" style={styles.caption}>
-          {`${PAPER_SIZES[format.paperSize].label} ${format.orientation} · ${pageCaption} · points earned`}
+          {`${PAPER_SIZES[format.paperSize].label} ${format.orientation} · ${pageCaption}`}
         </AppText>
         {pages.length > 1 && (
           <IconButton

@@ -40,7 +40,7 @@ export function QueryStatus({ query: { result, failure, retry }, skeletonHeights
 
   if (!result) {
     return (
-      <EmptyState key={failure} compact illustration={failure} title={title} message={message}>
+      <EmptyState compact illustration={failure} title={title} message={message}>
         <Button small variant="tonal" label="Try again" onPress={retry} />
       </EmptyState>
     );
