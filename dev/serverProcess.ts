@@ -16,6 +16,7 @@ export interface ServerOptions {
 }
 
 export interface ServerProcess {
+  pid: number | undefined;
   /** Resolves once the process has exited. */
   stop: (signal?: NodeJS.Signals) => Promise<void>;
 }
@@ -51,6 +52,7 @@ export async function startServer(options: ServerOptions): Promise<ServerProcess
   });
 
   return {
+    pid: child.pid,
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       await exit;
