@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { buildAward, FULL_CLASS_NICKNAMES, getPill, getPillTotal, openDisplay } from './support/displayPage';
+import { buildKindnessAward } from './support/board';
+import { FULL_CLASS_NICKNAMES, getPill, getPillTotal, openDisplay } from './support/displayPage';
 import { createClassroom, expect, openSignedIn, test } from './support/fixtures';
 
 const STATE_URL_PATTERN = /\/display\/[^/]+$/;
@@ -41,7 +42,7 @@ test('the display updates over its WebSocket alone', async ({ page, teacher }) =
   await openDisplay(page, classroom);
   await page.route(STATE_URL_PATTERN, (route) => route.abort());
 
-  await teacher.sendOperations(buildAward(classroom));
+  await teacher.sendOperations(buildKindnessAward(classroom, ['Ana']));
 
   await expect(getPillTotal(page, 'Ana')).toHaveText('2');
 });
@@ -51,7 +52,7 @@ test('the display updates where WebSockets are blocked', async ({ page, teacher 
   await page.routeWebSocket(/events/, (socket) => socket.close());
   await openDisplay(page, classroom);
 
-  await teacher.sendOperations(buildAward(classroom));
+  await teacher.sendOperations(buildKindnessAward(classroom, ['Ana']));
 
   await expect(getPillTotal(page, 'Ana')).toHaveText('2');
 });
@@ -62,7 +63,7 @@ test('a poll response does not overwrite a newer WebSocket message', async ({ pa
   const polls = [];
   await page.route(STATE_URL_PATTERN, async (route) => polls.push({ route, response: await route.fetch() }));
   await expect.poll(() => polls.length).toBe(1);
-  await teacher.sendOperations(buildAward(classroom));
+  await teacher.sendOperations(buildKindnessAward(classroom, ['Ana']));
   await expect(getPillTotal(page, 'Ana')).toHaveText('2');
 
   await polls[0].route.fulfill({ response: polls[0].response });
@@ -80,7 +81,7 @@ test('the display reopens its WebSocket after a server restart', async ({ page, 
   const secondSocket = page.waitForEvent('websocket').then((socket) => socket.waitForEvent('framereceived'));
   await server.restart();
   await secondSocket;
-  await teacher.sendOperations(buildAward(classroom));
+  await teacher.sendOperations(buildKindnessAward(classroom, ['Ana']));
 
   await expect(getPillTotal(page, 'Ana')).toHaveText('2');
 });
@@ -107,7 +108,7 @@ test('a nickname with angle brackets is text on the display', async ({ page, tea
 
 test('a take-back lowers the total without a highlight', async ({ page, teacher }) => {
   const classroom = await createClassroom(teacher);
-  const award = buildAward(classroom);
+  const award = buildKindnessAward(classroom, ['Ana']);
   await teacher.sendOperations(award);
   await openDisplay(page, classroom);
 
@@ -118,7 +119,11 @@ test('a take-back lowers the total without a highlight', async ({ page, teacher 
   expect(await page.locator('.awarded, .gain').count()).toBe(0);
 });
 
-test('the display loads nothing from another origin, and under 15 KB of JavaScript', async ({ page, teacher, server }) => {
+test('the display loads nothing from another origin, and under 15 KB of JavaScript', async ({
+  page,
+  teacher,
+  server,
+}) => {
   const responses = [];
   page.on('response', (response) => responses.push(response));
   const requestOrigins = new Set();

@@ -1,4 +1,5 @@
-import { buildAward, FULL_CLASS_NICKNAMES } from './support/displayPage';
+import { buildKindnessAward } from './support/board';
+import { FULL_CLASS_NICKNAMES } from './support/displayPage';
 import { createClassroom, expect, openSignedIn, test } from './support/fixtures';
 
 test('Present celebrates an award from another device with confetti', async ({ page, teacher }) => {
@@ -6,7 +7,7 @@ test('Present celebrates an award from another device with confetti', async ({ p
   await openSignedIn(page, teacher, `/classes/${classroom.id}/present`);
   await expect(page.getByRole('img', { name: 'Ana, 0 points' })).toBeVisible();
 
-  await teacher.sendOperations(buildAward(classroom));
+  await teacher.sendOperations(buildKindnessAward(classroom, ['Ana']));
 
   await expect(page.getByRole('img', { name: 'Ana, 2 points' }).getByTestId('confetti')).toBeAttached();
 });

@@ -10,5 +10,8 @@ test('group columns leave out empty groups and end with the ungrouped students',
   const [ana, ben] = [buildStudent(), buildStudent({ nickname: 'Ben', groupId: group.id })];
   const classroom = buildClassroom({ groups: [emptyGroup, group], students: [ana, ben] });
 
-  expect(getGroupColumns(classroom, 'name')).toEqual([{ group, students: [ben] }, { group: null, students: [ana] }]);
+  expect(getGroupColumns(classroom, 'name')).toEqual([
+    { group, students: [ben] },
+    { group: null, students: [ana] },
+  ]);
 });

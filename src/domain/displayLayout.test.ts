@@ -5,7 +5,11 @@ import { computeDisplayLayout, PILL_PROPORTIONS } from './displayLayout';
 
 const frames = fc.record({ width: fc.integer({ min: 160, max: 3840 }), height: fc.integer({ min: 60, max: 2160 }) });
 // From one narrow letter and two digits, to 20 emoji and five digits.
-const textWidthLists = fc.array(fc.double({ min: 1.5, max: 29, noNaN: true }), { minLength: 1, maxLength: 60, size: 'max' });
+const textWidthLists = fc.array(fc.double({ min: 1.5, max: 29, noNaN: true }), {
+  minLength: 1,
+  maxLength: 60,
+  size: 'max',
+});
 
 test('every student has a pill of their own inside any frame', () => {
   fc.assert(
@@ -41,4 +45,10 @@ test('a strip leaves out the class total', () => {
 
 test('a frame with no size has no pills', () => {
   expect(computeDisplayLayout({ width: 0, height: 0 }, [3.8]).pills).toEqual([]);
+});
+
+test('60 students leave most of a projected lesson visible', () => {
+  const { pills } = computeDisplayLayout({ width: 1280, height: 720 }, Array(60).fill(5.5));
+
+  expect(pills[0].top).toBeGreaterThan(360);
 });

@@ -1,4 +1,4 @@
-import { minBy, range, sum } from 'es-toolkit';
+import { last, minBy, range, sum } from 'es-toolkit';
 
 import type { Rectangle, Size } from './geometry';
 
@@ -12,9 +12,13 @@ export const PILL_PROPORTIONS = {
   minWidth: 3.3,
 };
 
-const PREFERRED_PILL_HEIGHT = 48;
-/** Pills grow with a frame that is wider than this. */
-const REFERENCE_FRAME_WIDTH = 1600;
+/** The preferred pill height is this fraction of the frame's width (48 px at 1600), and at least the minimum. */
+const PREFERRED_HEIGHT_RATIO = 0.03;
+const MIN_PREFERRED_HEIGHT = 40;
+/** A frame this tall is taken to cover the lesson, so the pills shrink to leave most of it visible. */
+const MIN_OVERLAY_HEIGHT = 540;
+const MAX_OVERLAY_COVERAGE = 0.4;
+const MIN_OVERLAY_SCALE = 0.7;
 const SHRINK_FACTOR = 0.97;
 /** The free height that the class total needs above the pills, in pill heights. */
 const CLASS_TOTAL_CLEARANCE = 2;
@@ -42,15 +46,19 @@ interface PillGrid {
 function buildGrid(pillPitches: number[], columnCount: number, columnPitch: number): PillGrid {
   let rowIndex = 0;
   let nextColumnIndex = 0;
-  const cells = pillPitches.map((pillPitch) => {
+  const cells: Cell[] = [];
+  for (const pillPitch of pillPitches) {
     const columnSpan = Math.min(Math.ceil(pillPitch / columnPitch), columnCount);
-    if (nextColumnIndex + columnSpan > columnCount) {
+    const previousCell = last(cells);
+    if (previousCell && nextColumnIndex + columnSpan > columnCount) {
+      // The row's last pill fills the columns that remain.
+      previousCell.columnSpan = columnCount - previousCell.columnIndex;
       rowIndex += 1;
       nextColumnIndex = 0;
     }
+    cells.push({ rowIndex, columnIndex: nextColumnIndex, columnSpan });
     nextColumnIndex += columnSpan;
-    return { rowIndex, columnIndex: nextColumnIndex - columnSpan, columnSpan };
-  });
+  }
   return { cells, rowCount: rowIndex + 1, columnPitch };
 }
 
@@ -76,13 +84,16 @@ function findShortestGrid(frameWidth: number, pillHeight: number, textWidths: nu
  */
 export function computeDisplayLayout(frame: Size, textWidths: number[]): DisplayLayout {
   const { gap, margin } = PILL_PROPORTIONS;
-  const maxPillHeight = PREFERRED_PILL_HEIGHT * Math.max(1, frame.width / REFERENCE_FRAME_WIDTH);
+  const maxPillHeight = Math.max(MIN_PREFERRED_HEIGHT, frame.width * PREFERRED_HEIGHT_RATIO);
+  const isOverlay = frame.height >= MIN_OVERLAY_HEIGHT && frame.width > frame.height;
 
   for (let pillHeight = maxPillHeight; pillHeight >= 1; pillHeight *= SHRINK_FACTOR) {
     const grid = findShortestGrid(frame.width, pillHeight, textWidths);
     if (!grid) continue;
     const top = frame.height - (grid.rowCount * (1 + gap) - gap + margin) * pillHeight;
     if (top < margin * pillHeight) continue;
+    const isCoveringLesson = isOverlay && top < frame.height * (1 - MAX_OVERLAY_COVERAGE);
+    if (isCoveringLesson && pillHeight > maxPillHeight * MIN_OVERLAY_SCALE) continue;
 
     return {
       pillHeight,

@@ -6,7 +6,10 @@ function rankStudents(students) {
 }
 
 test('spending points does not change a rank', () => {
-  const ranking = rankStudents([{ nickname: 'Ana', earnedPoints: 2 }, { nickname: 'Ben', earnedPoints: 3, spentPoints: 3 }]);
+  const ranking = rankStudents([
+    { nickname: 'Ana', earnedPoints: 2 },
+    { nickname: 'Ben', earnedPoints: 3, spentPoints: 3 },
+  ]);
 
   expect(ranking.map(({ student }) => student.nickname)).toEqual(['Ben', 'Ana']);
 });

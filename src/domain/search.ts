@@ -4,7 +4,7 @@ import { cleanText } from './text';
 
 /** Returns `text` without case, accents or apostrophes, so that "zoe" finds "Zoë" and "darcy" finds "D’Arcy". */
 export function normalizeSearchText(text: string): string {
-  return deburr(cleanText(text)).toLowerCase().replace(/['‘’]/g, '');
+  return deburr(cleanText(text).normalize('NFD')).toLowerCase().replace(/['‘’]/g, '');
 }
 
 /** Returns the items whose `searchText` (from `normalizeSearchText`) contains every word of `query`. */

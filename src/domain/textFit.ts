@@ -1,4 +1,4 @@
-import { maxBy, sumBy } from 'es-toolkit';
+import { maxBy, sortBy, sumBy } from 'es-toolkit';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { Size } from './geometry';
@@ -8,17 +8,20 @@ export const FITTED_LINE_HEIGHT = 1.1;
 
 /** Upper bounds for the app's bold font, as multiples of the font size. The first matching pattern applies. */
 const CHARACTER_WIDTHS: [RegExp, number][] = [
-  [/^[ijl'’.,!| ]/, 0.33],
-  [/^[frt()-]/, 0.43],
-  [/^[mMW@]/, 0.93],
-  [/^w/, 0.78],
-  [/^[a-z0-9]/, 0.62],
-  [/^[A-Z]/, 0.74],
+  [/^[ijl'’.,! ]/, 0.33],
+  [/^[frt()-]/, 0.39],
+  [/^[acsvxyzIL]/, 0.56],
+  [/^[mMW%]/, 0.92],
+  [/^[wGOQ@#]/, 0.79],
+  [/^[a-z0-9]/, 0.61],
+  [/^[A-Z]/, 0.71],
   // Other Latin letters, Greek, Cyrillic, Hebrew and Arabic.
   [/^[ -\u06FF]/, 0.85],
 ];
 /** CJK, emoji and Indic clusters. */
 const WIDE_CHARACTER_WIDTH = 1.3;
+/** A single word that would shrink below this fraction of its size is hyphenated. */
+const MIN_UNHYPHENATED_SCALE = 0.55;
 
 export interface FittedText {
   lines: string[];
@@ -33,7 +36,22 @@ export function estimateTextWidth(text: string): number {
   );
 }
 
-/** Returns the largest setting of `text` inside `box`: on one line, or on two, broken at a space or a hyphen. */
+/** Returns each way to break `text` at a space or a hyphen, the most even first. */
+function getLineBreaks(text: string): string[][] {
+  const breakIndexes = [...text.matchAll(/[ -](?=.)/g)].map(({ index }) => index + 1);
+  return sortBy(
+    breakIndexes.map((index) => ({ index, imbalance: Math.abs(index - text.length / 2) })),
+    ['imbalance'],
+  ).map(({ index }) => [text.slice(0, index).trim(), text.slice(index).trim()]);
+}
+
+function hyphenateInHalf(text: string): string[] {
+  const graphemes = [...splitGraphemes(text)];
+  const middleIndex = Math.ceil(graphemes.length / 2);
+  return [`${graphemes.slice(0, middleIndex).join('')}-`, graphemes.slice(middleIndex).join('')];
+}
+
+/** Returns the largest setting of `text` inside `box`, on one line or two. */
 export function fitText(text: string, box: Size, maxFontSize: number): FittedText {
   const fitLines = (lines: string[]): FittedText => ({
     lines,
@@ -44,8 +62,9 @@ export function fitText(text: string, box: Size, maxFontSize: number): FittedTex
     ),
   });
   const singleLine = fitLines([text]);
-  const twoLineSettings = [...text.matchAll(/[ -](?=.)/g)].map(({ index }) =>
-    fitLines([text.slice(0, index + 1).trim(), text.slice(index + 1).trim()]),
-  );
-  return maxBy([singleLine, ...twoLineSettings], ({ fontSize }) => fontSize) ?? singleLine;
+  const lineBreaks = getLineBreaks(text);
+  if (lineBreaks.length === 0 && singleLine.fontSize < maxFontSize * MIN_UNHYPHENATED_SCALE) {
+    lineBreaks.push(hyphenateInHalf(text));
+  }
+  return maxBy([singleLine, ...lineBreaks.map(fitLines)], ({ fontSize }) => fontSize) ?? singleLine;
 }

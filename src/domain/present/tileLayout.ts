@@ -5,10 +5,10 @@ import type { Rectangle, Size } from '../geometry';
 /** A card has the nickname under the avatar, and a row has it beside the avatar. */
 export type TileShape = 'card' | 'row';
 
-/** Aspect ratios (width / height) of a tile with its gap. `gap` is a fraction of the height. */
+/** Aspect ratios (width / height) of a tile with its gap. The gaps are fractions of the height. */
 const SHAPES = {
-  card: { minAspectRatio: 0.78, maxAspectRatio: 1.1, gap: 0.08, maxHeightFraction: 0.75 },
-  row: { minAspectRatio: 4.2, maxAspectRatio: 7.5, gap: 0.12, maxHeightFraction: 0.2 },
+  card: { minAspectRatio: 0.78, maxAspectRatio: 1.1, columnGap: 0.08, rowGap: 0.08, maxHeightFraction: 0.75 },
+  row: { minAspectRatio: 4.4, maxAspectRatio: 7.5, columnGap: 0.24, rowGap: 0.12, maxHeightFraction: 0.2 },
 };
 
 /** A lower card would have a nickname too small to read, so the grid uses rows instead. */
@@ -32,19 +32,18 @@ export interface CellGrid {
 
 /** Centres a grid of the largest possible cells of `shape` in `area`. */
 export function buildCellGrid(area: Size, shape: TileShape, { columnCount, rowCount }: GridDimensions): CellGrid {
-  const { minAspectRatio, maxAspectRatio, gap, maxHeightFraction } = SHAPES[shape];
+  const { minAspectRatio, maxAspectRatio, columnGap, rowGap, maxHeightFraction } = SHAPES[shape];
   const availableWidth = area.width / columnCount;
   const cellHeight = Math.min(area.height / rowCount, area.height * maxHeightFraction, availableWidth / minAspectRatio);
   const cellWidth = Math.min(availableWidth, cellHeight * maxAspectRatio);
-  const gapSize = cellHeight * gap;
 
   return {
     cellHeight,
     getTile: (columnIndex, rowIndex) => ({
-      left: (area.width + gapSize) / 2 + (columnIndex - columnCount / 2) * cellWidth,
-      top: (area.height + gapSize) / 2 + (rowIndex - rowCount / 2) * cellHeight,
-      width: cellWidth - gapSize,
-      height: cellHeight - gapSize,
+      left: (area.width + cellHeight * columnGap) / 2 + (columnIndex - columnCount / 2) * cellWidth,
+      top: (area.height + cellHeight * rowGap) / 2 + (rowIndex - rowCount / 2) * cellHeight,
+      width: cellWidth - cellHeight * columnGap,
+      height: cellHeight * (1 - rowGap),
     }),
   };
 }

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
-import { buildClassroom, buildMember } from '../../../test/builders';
+import { buildClassroom, buildMember, buildTeacher } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -70,9 +70,18 @@ test('a co-teacher cannot make a new link', async () => {
   expect(screen.queryByRole('button', { name: 'Make a new link' })).toBeNull();
 });
 
-test('a class that has not synced offers no link', async () => {
-  await renderLiveDisplay({ displayToken: '' });
+test('a class that has no display token yet offers no link', async () => {
+  const { server, classroom, changeServer } = await renderLiveDisplay();
+  const unsyncedClassroom = { ...server.getClassroom(classroom.id), version: 99, displayToken: '' };
+  server.addRoute('GET /sync', () => ({
+    teacher: buildTeacher(),
+    classIds: [classroom.id],
+    classrooms: [unsyncedClassroom],
+    deletedClassrooms: [],
+  }));
 
-  expect(screen.getByText('The link is on its way')).toBeOnTheScreen();
+  await changeServer(() => server.broadcastEvent({ type: 'sync_required' }));
+
+  expect(await screen.findByText('The link is on its way')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Copy link' })).toBeNull();
 });

@@ -18,7 +18,8 @@ async function renderPresent({ query = '', teacher = buildTeacher(), ...classroo
   const classroom = buildClassroom({ students: [ben, ana], groups: [group], ...classroomOverrides });
   const app = await renderApp({ path: `/classes/:classId/present${query}`, classrooms: [classroom], teacher });
   await screen.findByRole('button', { name: 'Stop presenting' });
-  const sendFromOtherDevice = (...operations) => app.changeServer(() => app.server.executeOperations(teacher.id, operations));
+  const sendFromOtherDevice = (...operations) =>
+    app.changeServer(() => app.server.executeOperations(teacher.id, operations));
   return { ...app, sendFromOtherDevice };
 }
 

@@ -24,7 +24,7 @@ import { usePresentOptions } from './usePresentOptions';
 const CONFETTI_POSITIONS = ['18%', '50%', '82%'] as const;
 
 export function PresentScreen({ classroom, route, navigation }: ClassroomScreenProps<'Present'>): ReactNode {
-  const { colors } = useDesignTokens();
+  const { colors, isDark } = useDesignTokens();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   // A running timer takes a strip of the window.
@@ -47,31 +47,46 @@ export function PresentScreen({ classroom, route, navigation }: ClassroomScreenP
       onLayout={({ nativeEvent }) => setMeasuredSize(nativeEvent.layout)}
       style={[
         styles.screen,
-        { backgroundColor: colors.primaryContainer, paddingTop: insets.top, paddingBottom: insets.bottom },
+        { backgroundColor: isDark ? colors.background : colors.primaryContainer },
+        { paddingTop: insets.top, paddingBottom: insets.bottom },
         { paddingLeft: insets.left + frame.padding, paddingRight: insets.right + frame.padding },
       ]}
     >
       <Treeline width={width} height={frame.footerHeight + insets.bottom} />
-      <PresentHeader classroom={classroom} frame={frame} totalsMode={totalsMode} celebration={celebration} />
-      <View style={frame.boardSize}>
-        {classroom.students.every((student) => student.archived) ? (
+      {classroom.students.every((student) => student.archived) ? (
+        <View style={{ height: frame.headerHeight + frame.boardSize.height }}>
           <EmptyState
             compact={frame.scale < 0.75}
             illustration="emptyStudents"
             title="Nobody here yet"
             message="Add students to this class, and they will appear here."
           />
-        ) : (
-          <PresentBoard {...{ classroom, layout, sort, totalsMode, celebration }} size={frame.boardSize} />
-        )}
-        {celebration && celebration.students.length > MAX_EMPHASISED_TILE_COUNT && (
-          <View key={celebration.batchId} style={StyleSheet.absoluteFill}>
-            {CONFETTI_POSITIONS.map((x) => (
-              <Confetti key={x} x={x} radius={340 * frame.scale} durationMs={CONFETTI_DURATION_MS} />
-            ))}
+        </View>
+      ) : (
+        <>
+          <PresentHeader classroom={classroom} frame={frame} totalsMode={totalsMode} celebration={celebration} />
+          <View style={frame.boardSize}>
+            <PresentBoard
+              classroom={classroom}
+              size={frame.boardSize}
+              layout={layout}
+              sort={sort}
+              totalsMode={totalsMode}
+              celebration={celebration}
+            />
+            {celebration &&
+              celebration.students.length > MAX_EMPHASISED_TILE_COUNT &&
+              CONFETTI_POSITIONS.map((x) => (
+                <Confetti
+                  key={`${celebration.batchId}:${x}`}
+                  x={x}
+                  radius={340 * frame.scale}
+                  durationMs={CONFETTI_DURATION_MS}
+                />
+              ))}
           </View>
-        )}
-      </View>
+        </>
+      )}
       <View style={styles.footer}>
         <PresentControls options={options} />
       </View>

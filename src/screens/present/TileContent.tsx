@@ -25,11 +25,11 @@ export function CardContent({ student, total, isCelebrated, width, height }: Til
   const badgeRight = Math.max(width * 0.04, (width - avatarSize) / 2 - height * 0.1);
 
   return (
-    <View style={[styles.card, { paddingTop: height * 0.1 }]}>
+    <View style={[styles.card, { paddingTop: height * 0.09 }]}>
       <Avatar avatarId={student.avatarId} size={avatarSize} />
       <FittedText
         text={student.nickname}
-        box={{ width: width * 0.92, height: height * 0.3 }}
+        box={{ width: width * 0.92, height: height * 0.32 }}
         maxFontSize={height * 0.16}
         color={isCelebrated ? 'onInverseSurface' : 'text'}
         align="center"
@@ -38,7 +38,7 @@ export function CardContent({ student, total, isCelebrated, width, height }: Til
         <View
           style={[
             styles.badgeRing,
-            { top: height * 0.49, right: badgeRight, padding: height * 0.017 },
+            { top: height * 0.445, right: badgeRight, padding: height * 0.017 },
             { backgroundColor: isCelebrated ? colors.inverseSurface : colors.surface },
           ]}
         >
