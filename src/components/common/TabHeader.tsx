@@ -13,7 +13,7 @@ interface TabHeaderProps {
 export function TabHeader({ title, action }: TabHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.title}>
         {title}
       </AppText>
       {action}
@@ -22,6 +22,7 @@ export function TabHeader({ title, action }: TabHeaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
