@@ -47,6 +47,10 @@ test('empty lists', async ({ page, teacher, captureScreen }) => {
     await expect(page.getByRole('heading', { name: heading })).toBeVisible();
     await captureScreen(`${path}-empty`, ['phone']);
   }
+
+  await page.getByRole('button', { name: 'Choose from ideas' }).click();
+  await page.getByRole('checkbox', { name: /^Line leader/ }).click();
+  await captureScreen('reward-ideas', ['phone', 'dark']);
 });
 
 test('classes and their settings', async ({ page, teacher, demo, captureScreen }) => {
@@ -65,7 +69,7 @@ test('classes and their settings', async ({ page, teacher, demo, captureScreen }
 
   await page.getByRole('button', { name: /^Delete class/ }).click();
   await captureScreen('delete-class', ['phone']);
-  await page.getByRole('button', { name: 'Delete class', exact: true }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await page.getByRole('button', { name: 'Restore a deleted class' }).click();
   await expect(page.getByRole('button', { name: 'Restore 4B' })).toBeVisible();
   await captureScreen('deleted-classes', ['phone']);

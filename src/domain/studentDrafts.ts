@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 
 import { pickAvatarId } from './avatars';
 import { NICKNAME_RULES } from './classroomSchemas';
@@ -32,9 +32,9 @@ export interface StudentDraft {
 /** Chinese and Korean full names are written without a space. */
 const UNSPLIT_NAME = /^[\p{sc=Han}\p{sc=Hangul}]{3,}$/u;
 
-function getSuggestions({ nickname, omittedText, nextWord }: PersonName): string[] {
+function getSuggestions({ nickname, omittedText }: PersonName, issue: DraftIssue | undefined): string[] {
   const initial = /\p{Lu}/u.exec(omittedText)?.[0] ?? /\p{Ll}/u.exec(omittedText)?.[0].toUpperCase();
-  return uniq([initial, nextWord].flatMap((suffix) => (suffix ? [`${nickname} ${suffix}`] : [])));
+  return uniq(compact([initial && `${nickname} ${initial}`, issue?.type === 'doubleName' && issue.fullNickname]));
 }
 
 function getParsingIssue({ nickname, nextWord }: PersonName, isFirstNameList: boolean): DraftIssue | undefined {
@@ -62,13 +62,14 @@ export function buildStudentDrafts(names: PersonName[], edits: DraftEdits, stude
     const nickname = edit ?? name.nickname;
     const nameKey = getNameKey(nickname);
     const message = getTextError(nickname, NICKNAME_RULES);
-    let issue = edit === undefined ? getParsingIssue(name, isFirstNameList) : undefined;
+    const parsingIssue = getParsingIssue(name, isFirstNameList);
+    let issue = edit === undefined ? parsingIssue : undefined;
     if (seenNameKeys.has(nameKey)) issue = { type: 'duplicate', isInClassroom: classroomNameKeys.has(nameKey) };
     if (message) issue = { type: 'invalid', message };
     seenNameKeys.add(nameKey);
 
     const omittedText = nickname === name.nickname ? name.omittedText : '';
-    return [{ key, nickname, omittedText, suggestions: getSuggestions(name), issue }];
+    return [{ key, nickname, omittedText, suggestions: getSuggestions(name, parsingIssue), issue }];
   });
 }
 

@@ -76,7 +76,7 @@ export function BehaviourFormSheet({ classroom, behaviour, onClose }: BehaviourF
             name="name"
             label="Name"
             icon="text-outline"
-            placeholder="Helping a friend"
+            placeholder="Such as Helping a friend"
             maxCharacters={MAX_BEHAVIOUR_NAME_LENGTH}
           />
           <Section title="Points" detail={behaviour && 'Past awards keep their value'}>

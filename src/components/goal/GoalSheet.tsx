@@ -40,7 +40,7 @@ export function GoalSheet({ classroom, onClose }: GoalSheetProps): ReactNode {
   return (
     <FormSheet
       title={goal ? 'Edit class goal' : 'Set a class goal'}
-      subtitle="Every point helps the oak grow, and nobody spends any."
+      subtitle="Every point earned helps the oak grow."
       initialValues={{ name: goal?.name ?? '', targetPoints: String(goal?.targetPoints ?? '') }}
       schema={GOAL_SCHEMA}
       submitLabel={goal ? 'Save' : 'Set goal'}
@@ -53,7 +53,7 @@ export function GoalSheet({ classroom, onClose }: GoalSheetProps): ReactNode {
         name="name"
         label="Goal"
         icon="flag-outline"
-        placeholder="Class picnic"
+        placeholder="Such as Class picnic"
         maxCharacters={MAX_NAME_LENGTH}
       />
       <FormTextField name="targetPoints" label="Points to reach" icon="star-outline" inputMode="numeric" />

@@ -94,7 +94,10 @@ export function inferColumn(columns: NameColumn[], table: Table): ColumnInferenc
   }
   if (columns.length < 2) return { column: columns[0]?.index, isAmbiguous: false };
   if (isListAcrossColumns(columns, table)) {
-    return { column: 'all', isAmbiguous: table.rows.length > 1 || columns.length === 2 };
+    // One line is plainly a list, except for two uncommon words, which may be a surname and a first name.
+    const isWordPair = columns.length === 2 && columns.every(({ label }) => getWords(label).length === 1);
+    const isUnknownPair = isWordPair && columns.some((column) => getCommonNameShare(column) === 0);
+    return { column: 'all', isAmbiguous: table.rows.length > 1 || isUnknownPair };
   }
 
   const [best, runnerUp] = columns

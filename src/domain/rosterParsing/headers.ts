@@ -6,14 +6,14 @@ export type ColumnKind =
 
 /** Words that say whose name or which version of it a column holds, without changing its kind. */
 const QUALIFIERS = /\b(students?|pupils?|child|childs|children|learners?|legal|official|of|the|and|s|required)\b/g;
-const FIRST_NAME = '(first|given|fore|christian|f) ?(names?)?';
-const SURNAME = '(last|family|sur|second|l) ?(names?)?';
+const FIRST_NAME = '(first|given|fore) ?(names?)?';
+const SURNAME = '(last|family|sur) ?(names?)?';
 
 /** The first match wins. */
 const HEADER_PATTERNS: [ColumnKind, RegExp][] = [
-  ['preferredName', /^((preferred|chosen|usual)( first| given| fore)? ?(name)?|nick ?names?|known as|goes by)$/],
+  ['preferredName', /^(preferred|(preferred|chosen|usual)( first| given| fore)? ?name|nick ?names?|known as|goes by)$/],
   ['preferredName', /^(rufname|roepnaam|apodo)$/],
-  ['firstName', /^((first|given|christian) ?(names?)?|(fore|f) ?names?)$/],
+  ['firstName', /^(first|(first|given|christian|fore|f) ?names?)$/],
   ['firstName', /^(prenoms?|vorname|voornaam|fornamn|fornavn|imie|primer nombre|enw cyntaf|名)$/],
   ['surname', /^(preferred )?((last|family) ?(names?)?|(sur|second|l) ?names?)$/],
   ['surname', /^(nom de famille|nachname|familienname|achternaam|apellidos?|cognome|sobrenome|nazwisko|cyfenw|姓)$/],

@@ -5,8 +5,8 @@ import { classifyHeader } from './headers';
 
 const LIST_MARKER =
   /^(?:[#(]?\d+(?:[.):]\s*|\s+[-–—]\s+)|(?:[a-z][.)]|[A-Z]\)|\[[ xX]?\]|[o>+]) |[-–—*•·●○◦▪■□☐☑✓✔\p{Co}]+\s*)/u;
-/** A note in brackets, or the rest of the line after a dash. */
-const ANNOTATION = / ?[([][^()[\]]*[)\]]| [-–—] .*/g;
+/** A note in brackets, or the rest of the line after a dash or a colon. */
+const ANNOTATION = / ?[([][^()[\]]*[)\]]|(?: [-–—]|:) .*/g;
 const CLASS_SUFFIX = /^(\S+ \S+.*?) (?:class|year|grade|room|table|group) \d\w*$/i;
 const HONORIFIC = /^(?:mr|mrs|ms|miss|mx|dr|master|mme|mlle|herr|frau|sra?)\.? /i;
 const NAME_SUFFIX = /^(?:jn?r|sn?r|ii|iii|iv)\.?$/i;
@@ -26,17 +26,21 @@ const HEADING_PATTERNS = [
 /** Values of the columns that stand beside names. */
 const ATTRIBUTE_VALUE = /^(m|f|male|female|boy|girl|y|n|yes|no|true|false|n\/a|null|none|present|absent|active)$/i;
 
-export const STAFF_ROLE =
-  /\b(teacher|staff|aide|assistant|ta|admin|administrator|instructor|parent|guardian|observer)\b/i;
+const STAFF_ROLE = /\b(teacher|assistant|instructor|administrator)\b/i;
+/** These are names too, so they only count as a whole cell, a label or a note. */
+const AMBIGUOUS_STAFF_ROLE = /(^|\(|- )(staff|admin|parent|guardian|observer)($|[):])|\((ta|aide)\)|^ta:/i;
+
+export function mentionsStaffRole(cell: string): boolean {
+  return STAFF_ROLE.test(cell) || AMBIGUOUS_STAFF_ROLE.test(cell);
+}
 
 export function hasHonorific(cell: string): boolean {
   return HONORIFIC.test(cell.replace(LIST_MARKER, ''));
 }
 
-/** Returns `cell` without its bullet or number, its label ("Oak: Ana") and its notes. */
+/** Returns `cell` without its bullet or number and its notes. */
 export function stripDecorations(cell: string): string {
-  const text = cell.replace(LIST_MARKER, '').replace(ANNOTATION, '').replace(CLASS_SUFFIX, '$1');
-  return text.replace(/^[^:]*: (?=.*\p{L})/u, '').trim();
+  return cell.replace(LIST_MARKER, '').replace(ANNOTATION, '').replace(CLASS_SUFFIX, '$1').trim();
 }
 
 /** Returns the words of `text` that can be part of a person's name. */
@@ -53,7 +57,7 @@ export function isName(cell: string): boolean {
   const text = stripDecorations(cell);
   return (
     getNameWords(text).length > 0 &&
-    !STAFF_ROLE.test(cell.replace(/\bTa\b/, '')) &&
+    !mentionsStaffRole(cell) &&
     !ATTRIBUTE_VALUE.test(text) &&
     !HEADING_PATTERNS.some((pattern) => pattern.test(text)) &&
     classifyHeader(text) === undefined
@@ -64,6 +68,7 @@ export function isCommonFirstName(word = ''): boolean {
   return COMMON_FIRST_NAMES.has(deburr(word).toLowerCase());
 }
 
+/** True for "RUIZ" and "McDONALD", but not for a single initial. */
 export function isUpperCase(word: string): boolean {
-  return /\p{Lu}.*\p{Lu}/u.test(word) && !/\p{Ll}/u.test(word);
+  return /\p{Lu}.*\p{Lu}/u.test(word) && !/\p{Ll}/u.test(word.replace(/^Ma?c/, ''));
 }

@@ -29,9 +29,13 @@ function normalizeCase(word: string): string {
     .normalize('NFC');
 }
 
+function isCapitalized(word: string): boolean {
+  return /^\p{Lu}.*\p{Ll}$/u.test(word);
+}
+
 /** "RUIZ Ana": a surname in capitals before a first name that is not. */
 function startsWithCapitalSurname([firstWord = '', ...otherWords]: string[]): boolean {
-  return isUpperCase(firstWord) && otherWords.some((word) => /\p{Ll}/u.test(word));
+  return isUpperCase(firstWord) && otherWords.some(isCapitalized);
 }
 
 /** Whether a list without commas, such as "Ruiz Ana", has the surnames first. */
@@ -51,7 +55,7 @@ export function inferSurnameFirst(cells: string[]): boolean {
 function findFirstNameIndex(words: string[], isSurnameFirst: boolean): number {
   const [firstWord = ''] = words;
   if (startsWithCapitalSurname(words) && (isSurnameFirst || firstWord.replace(/\P{L}/gu, '').length > 2)) {
-    return words.findIndex((word) => /\p{Ll}/u.test(word));
+    return words.findIndex(isCapitalized);
   }
   if (startsWithCapitalSurname([...words].reverse())) return 0;
   if (isSurnameFirst || SURNAME_FIRST_SCRIPT.test(firstWord)) {

@@ -1,6 +1,6 @@
 import type { ColumnChoice, NameColumn } from './columns';
 import { classifyHeader, type ColumnKind } from './headers';
-import { isName, STAFF_ROLE, stripDecorations } from './nameText';
+import { isName, mentionsStaffRole, stripDecorations } from './nameText';
 import type { Table } from './table';
 
 /** The text of one student's name. */
@@ -53,10 +53,13 @@ export function createRowReader(
     return cells.flatMap(splitList).map((text) => ({ text }));
   };
 
+  const isExcludedByColumns = (row: string[]): boolean => {
+    const role = getCell(row, 'role');
+    return mentionsStaffRole(role) || /^(aide|ta)$/i.test(role) || FORMER_STUDENT_STATUS.test(getCell(row, 'status'));
+  };
+
   return (row) => {
-    const roleCells = header.length > 0 ? [getCell(row, 'role')] : row.slice(1).filter(() => choice !== 'all');
-    if (roleCells.some((cell) => STAFF_ROLE.test(cell) && cell !== 'Ta')) return [];
-    if (FORMER_STUDENT_STATUS.test(getCell(row, 'status'))) return [];
+    if (header.length > 0 ? isExcludedByColumns(row) : choice !== 'all' && row.some(mentionsStaffRole)) return [];
     return readCells(row).filter(({ text }) => isName(text));
   };
 }

@@ -15,17 +15,28 @@ export interface Table {
 /** Stands for a run of spaces, which separates columns in text copied from a PDF. */
 const SPACE_RUN_DELIMITER = '\uE000';
 /** In order of preference: a comma is also part of "Ruiz, Ana". */
-const DELIMITERS = ['\t', ';', '|', ',', SPACE_RUN_DELIMITER];
+const DELIMITERS = ['\t', ';', '|', ',', ' - ', SPACE_RUN_DELIMITER];
+
+/** Left-to-right marks and the like, which word processors put around Arabic and Hebrew names. */
+const FORMAT_CHARACTERS = /[\uFEFF\u200E\u200F\u202A-\u202E\u2066-\u2069\uE000]/g;
+const EXCEL_SEPARATOR_HINT = /^"?sep=."?\n/i;
+const BRACKETED_EMAIL = / ?<[^<>\s@]+@[^<>\s]+>/g;
+/** The start of "Oak: Ana, Ben" or "Name: Ana". */
+const LIST_LABEL = /^(?:names?: |(?!teacher)[^:,\t\n]{1,30}: (?=[^,\n]+, \p{L}))/gimu;
+/** The space before the "2." of "1. Ana 2. Ben". */
+const INLINE_NUMBER_GAP = /(?<=\p{Ll}),? (?=\d{1,2}[.)] ?\p{Lu})/gu;
 
 function normalizeText(text: string): string {
   return text
-    .replace(/[\uFEFF\u200E\u200F\u202A-\u202E\u2066-\u2069\uE000]/g, '')
+    .replace(FORMAT_CHARACTERS, '')
     .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
-    .replace(/^"?sep=."?\n/i, '')
-    .replace(/ ?<[^<>\s@]+@[^<>\s]+>/g, '')
+    .replace(EXCEL_SEPARATOR_HINT, '')
+    .replace(BRACKETED_EMAIL, '')
     .replace(/[，、،]/g, ',')
     .replace(/[；؛]/g, ';')
-    .replace(/, (?:Jn?r|Sn?r|II|III|IV)\b\.?/g, '');
+    .replace(/, (?:Jn?r|Sn?r|II|III|IV)\b\.?/g, '')
+    .replace(LIST_LABEL, '')
+    .replace(INLINE_NUMBER_GAP, '\n');
 }
 
 function parseRows(text: string, delimiter: string): string[][] {

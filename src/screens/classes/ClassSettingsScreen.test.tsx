@@ -73,7 +73,7 @@ test('a deleted class can be restored', async () => {
   await renderApp({ path });
 
   await pressControl(/^Delete class, /);
-  await pressControl('Delete class');
+  await pressControl('Delete');
   await pressControl('Restore a deleted class');
   await pressControl('Restore 4B');
   await pressControl('Back');

@@ -87,7 +87,7 @@ export function ClassSettingsScreen({ classroom, navigation }: ClassroomScreenPr
           destructive
           title={`Delete ${name}?`}
           message={`You can restore it for ${RESTORE_PERIOD_DAYS} days. After that, its students and points are erased.${sharingWarning}`}
-          confirmLabel="Delete class"
+          confirmLabel="Delete"
           onConfirm={deleteClassroom}
           onCancel={closeOverlay}
         />

@@ -61,7 +61,12 @@ export function ClassesScreen(): ReactNode {
           title="Create your first class"
           message="Name it, choose what to celebrate and start giving points today."
         >
-          <Button icon="add" label="Create a class" onPress={openNewClass} />
+          <Button
+            icon="add"
+            label="Create a class"
+            onPress={openNewClass}
+            style={{ width: Math.min(contentWidth, MIN_CARD_WIDTH) }}
+          />
           {links}
         </EmptyState>
       ) : (

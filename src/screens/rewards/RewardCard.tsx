@@ -25,9 +25,7 @@ interface RewardCardProps {
 
 function describeAffordability({ reward, students, student }: RewardCardProps): string {
   if (student) {
-    return canAfford(student, reward)
-      ? `${student.nickname} can afford this`
-      : `${getShortfall(student, reward)} more to go`;
+    return canAfford(student, reward) ? 'Has enough points' : `${getShortfall(student, reward)} more to go`;
   }
   const count = students.filter((candidate) => canAfford(candidate, reward)).length;
   return count === 0 ? 'Nobody has enough yet' : `${count} can afford this`;

@@ -103,11 +103,13 @@ test('an archived reward can be restored', async () => {
   expect(await screen.findByRole('button', { name: 'Edit Sticker, 3 points' })).toBeOnTheScreen();
 });
 
-test('a class without rewards adds several suggestions in a row', async () => {
+test('a class without rewards starts from suggestions', async () => {
   const { server } = await renderRewards({ classrooms: [buildClassroom({ rewards: [] })] });
 
-  await pressControl('Add Sticker, 5 points');
-  await pressControl('Add Line leader, 10 points');
+  await pressControl('Choose from ideas');
+  await pressControl('Sticker, 5 points', 'checkbox');
+  await pressControl('Line leader, 10 points', 'checkbox');
+  await pressControl('Add 2 rewards');
 
   await waitFor(() => expect(server.operations).toMatchObject([{ name: 'Sticker' }, { name: 'Line leader' }]));
 });

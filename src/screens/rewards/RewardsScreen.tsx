@@ -8,7 +8,7 @@ import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useDesignTokens } from '@/context/AppearanceContext';
-import { getOfferedRewards } from '@/domain/rewards';
+import { getOfferedRewards, getRewardSuggestions } from '@/domain/rewards';
 import { getActiveStudents } from '@/domain/students';
 import type { Reward } from '@/domain/types';
 import { useContentWidth } from '@/hooks/useContentWidth';
@@ -19,21 +19,20 @@ import { RedeemingStudentCard } from './RedeemingStudentCard';
 import { RedeemSheet } from './RedeemSheet';
 import { RewardCard } from './RewardCard';
 import { RewardFormSheet } from './RewardFormSheet';
-import { RewardSuggestions } from './RewardSuggestions';
+import { RewardSuggestionsSheet } from './RewardSuggestionsSheet';
 import { useRedeemReward } from './useRedeemReward';
 
 const MIN_CARD_WIDTH = 160;
 const MAX_COLUMN_COUNT = 4;
 
-type OpenSheet = { type: 'form'; reward?: Reward } | { type: 'redeem'; rewardId: string };
+type OpenSheet = { type: 'form'; reward?: Reward } | { type: 'redeem'; rewardId: string } | { type: 'suggestions' };
 
 /** With the route's `studentId`, every reward is redeemed for that student. */
 export function RewardsScreen({ classroom, route }: ClassroomScreenProps<'Rewards'>): ReactNode {
   const { textScale } = useDesignTokens();
   const fittingColumnCount = Math.floor(useContentWidth('wide') / (MIN_CARD_WIDTH * textScale));
   const rewards = getOfferedRewards(classroom);
-  // A class without rewards starts out editing, so that the suggestions stay while the first ones are added.
-  const [isEditing, setIsEditing] = useState(rewards.length === 0);
+  const [isEditing, setIsEditing] = useState(false);
   const [sheet, setSheet] = useState<OpenSheet>();
   const { redeemReward, latestRedemption } = useRedeemReward(classroom);
   const students = getActiveStudents(classroom);
@@ -43,6 +42,15 @@ export function RewardsScreen({ classroom, route }: ClassroomScreenProps<'Reward
 
   const editButton = rewards.length > 0 && (
     <Button variant="link" label={isEditing ? 'Done' : 'Edit'} onPress={() => setIsEditing(!isEditing)} />
+  );
+
+  const suggestionsButton = getRewardSuggestions(classroom).length > 0 && (
+    <Button
+      variant={rewards.length === 0 ? 'primary' : 'tonal'}
+      icon="bulb-outline"
+      label="Choose from ideas"
+      onPress={() => setSheet({ type: 'suggestions' })}
+    />
   );
 
   return (
@@ -66,11 +74,12 @@ export function RewardsScreen({ classroom, route }: ClassroomScreenProps<'Reward
       {student && <RedeemingStudentCard student={student} />}
       {rewards.length === 0 ? (
         <EmptyState
-          compact
           illustration="emptyRewards"
           title="No rewards yet"
-          message="Students spend their points on rewards that you choose. Spending never lowers their rank."
-        />
+          message="Students spend their points on rewards that you choose. What they’ve earned stays the same."
+        >
+          {suggestionsButton}
+        </EmptyState>
       ) : (
         <Grid columnCount={Math.max(1, Math.min(fittingColumnCount, MAX_COLUMN_COUNT))}>
           {rewards.map((reward) => (
@@ -87,11 +96,12 @@ export function RewardsScreen({ classroom, route }: ClassroomScreenProps<'Reward
       )}
       {(isEditing || rewards.length === 0) && (
         <>
-          <RewardSuggestions classroom={classroom} />
+          {rewards.length > 0 && suggestionsButton}
           <ArchivedRewards classroom={classroom} />
         </>
       )}
       {sheet?.type === 'form' && <RewardFormSheet classroom={classroom} reward={sheet.reward} onClose={closeSheet} />}
+      {sheet?.type === 'suggestions' && <RewardSuggestionsSheet classroom={classroom} onClose={closeSheet} />}
       {redeemedReward && (
         <RedeemSheet
           reward={redeemedReward}

@@ -9,7 +9,9 @@ async function pasteList(text, classroom = buildClassroom({ students: [] })) {
   const { server } = await renderApp({ path: '/classes/:classId/add-students', classrooms: [classroom] });
   await fillField('Class list', text);
   const expectNicknames = (nicknames) =>
-    waitFor(() => expect(server.getClassroom(classroom.id).students.map(({ nickname }) => nickname)).toEqual(nicknames));
+    waitFor(() =>
+      expect(server.getClassroom(classroom.id).students.map(({ nickname }) => nickname)).toEqual(nicknames),
+    );
   return { server, expectNicknames };
 }
 
@@ -59,6 +61,22 @@ test('pasting the whole list again can add only the newcomer', async () => {
   await pressControl('Add 1 student');
 
   await expectNicknames(['Ana', 'Ben', 'Cleo']);
+});
+
+test('an ambiguous list cannot be added before its column is chosen', async () => {
+  await pasteList('Adeyemi\tFolake\nHale\tWren');
+
+  expect(screen.getByRole('button', { name: 'Add 2 students' })).toBeDisabled();
+});
+
+test('the column chosen for one list is not applied to the next', async () => {
+  const { expectNicknames } = await pasteList('Adeyemi\tFolake\nHale\tWren');
+
+  await pressControl('Folake', 'radio');
+  await fillField('Class list', 'Ana\tRuiz\nBen\tOkafor');
+  await pressControl('Add 2 students');
+
+  await expectNicknames(['Ana', 'Ben']);
 });
 
 test('the teacher picks the column of an ambiguous list', async () => {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
 import { FieldError } from '@/components/common/FieldError';
 import { Icon } from '@/components/common/Icon';
 import { Screen } from '@/components/common/Screen';
@@ -40,14 +41,15 @@ export function AddStudentsScreen({ classroom, navigation }: ClassroomScreenProp
   const drafts = assignAvatars(allDrafts.slice(0, MAX_PREVIEW_COUNT), students);
   const invalidDraft = drafts.find((draft) => draft.issue?.type === 'invalid');
   const error =
+    (roster.isColumnAmbiguous ? 'Choose the column with the first names to continue.' : undefined) ??
     getCapacityError(classroom, 'students', Math.max(1, allDrafts.length)) ??
     (invalidDraft && `Rename or remove “${invalidDraft.nickname}” to continue.`);
 
   const changeText = (nextText: string): void => {
     setText(nextText);
-    if (nextText.trim() !== '') return;
-    setOptions({});
-    setEdits({});
+    // The answers about one list must not be applied to another that is pasted over it.
+    if (nextText.split('\n')[0] !== text.split('\n')[0]) setOptions({});
+    if (nextText.trim() === '') setEdits({});
   };
 
   const addStudents = (): void => {
@@ -116,6 +118,14 @@ export function AddStudentsScreen({ classroom, navigation }: ClassroomScreenProp
           />
           <SkippedLines lines={roster.skippedLines} />
         </>
+      )}
+      {text === '' && (
+        <EmptyState
+          compact
+          illustration="emptyStudents"
+          title="Who’s in your class?"
+          message="Everyone gets a woodland creature. You can check each name before it’s added."
+        />
       )}
       {discardDialog}
     </Screen>

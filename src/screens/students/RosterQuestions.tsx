@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { Banner } from '@/components/common/Banner';
 import { Chip } from '@/components/common/Chip';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { Section } from '@/components/common/Section';
@@ -19,21 +18,18 @@ interface RosterQuestionsProps {
 
 /** The choices that change how this list is read. Renders nothing for a list that can only be read one way. */
 export function RosterQuestions({ roster, onAnswer }: RosterQuestionsProps): ReactNode {
-  const choices = [...roster.columns, { index: 'all' as const, label: 'Every column' }];
+  const choices = [...roster.columns, { index: 'all' as const, label: 'All of them' }];
 
   return (
     <>
       {roster.columns.length > 1 && (
         <Section title="Which column has the first names?">
-          {roster.isColumnAmbiguous && (
-            <Banner tone="warning" icon="help-circle-outline" title="Check that the preview shows first names" />
-          )}
           <ChipGroup label="Column with the first names">
             {choices.map(({ index, label }) => (
               <Chip
                 key={index}
                 label={label}
-                selected={index === roster.column}
+                selected={index === roster.column && !roster.isColumnAmbiguous}
                 onPress={() => onAnswer({ column: index })}
               />
             ))}
