@@ -86,11 +86,14 @@ async fn get_batch_ids(
         .fetch_all(connection)
         .await;
     };
+    // A join here leads the planner to read and sort all of the student's awards. This index has no
+    // `history_order`, so every award at the last time is returned, and the caller orders them.
     sqlx::query_scalar!(
-        "SELECT id FROM awards JOIN award_batches ON id = batch_id
-         WHERE awards.class_id = $1 AND student_id = $5
-             AND awards.awarded_at <= $2 AND (awards.awarded_at, history_order) < ($2, $3)
-         ORDER BY awards.awarded_at DESC, history_order DESC LIMIT $4",
+        "SELECT batch_id FROM awards
+         WHERE student_id = $5 AND EXISTS (SELECT FROM students WHERE id = $5 AND class_id = $1)
+             AND awarded_at <= $2
+             AND (awarded_at < $2 OR (SELECT history_order FROM award_batches WHERE id = batch_id) < $3)
+         ORDER BY awarded_at DESC FETCH FIRST $4 ROWS WITH TIES",
         filter.class_id,
         before.time,
         before.history_order,

@@ -1,16 +1,6 @@
 use serde_json::json;
 
-use crate::support::{ClassroomFixture, TestSocket};
-
-async fn connect_display(fixture: &ClassroomFixture) -> TestSocket {
-    let path = fixture.classroom.get_display_path(&fixture.owner).await;
-    let mut socket = TestSocket::connect(&fixture.server.client, &format!("{path}/events")).await;
-    assert_eq!(
-        socket.receive_json().await,
-        fixture.server.client.get(&path).await.get_json()
-    );
-    socket
-}
+use crate::support::ClassroomFixture;
 
 #[tokio::test]
 async fn display_holds_only_opacity_nicknames_avatars_and_earned_points() {
@@ -64,7 +54,7 @@ async fn display_of_a_class_without_students_is_empty() {
 #[tokio::test]
 async fn socket_sends_the_state_after_an_award() {
     let fixture = ClassroomFixture::create().await;
-    let mut socket = connect_display(&fixture).await;
+    let mut socket = fixture.classroom.connect_display(&fixture.owner).await;
 
     fixture
         .owner
@@ -83,7 +73,7 @@ async fn socket_sends_the_state_after_an_award() {
 async fn regenerating_the_token_voids_the_old_link_and_closes_its_socket() {
     let fixture = ClassroomFixture::create().await;
     let old_path = fixture.classroom.get_display_path(&fixture.owner).await;
-    let mut socket = connect_display(&fixture).await;
+    let mut socket = fixture.classroom.connect_display(&fixture.owner).await;
 
     let response = fixture
         .owner
@@ -105,7 +95,7 @@ async fn regenerating_the_token_voids_the_old_link_and_closes_its_socket() {
 #[tokio::test]
 async fn deleting_the_class_closes_its_display() {
     let fixture = ClassroomFixture::create().await;
-    let mut socket = connect_display(&fixture).await;
+    let mut socket = fixture.classroom.connect_display(&fixture.owner).await;
 
     fixture
         .owner

@@ -8,16 +8,12 @@ use uuid::Uuid;
 
 use crate::support::{ClassroomFixture, PASSWORD, TestServer, TestSocket, wait_for, wait_until};
 
-const SHORT_TIMEOUT: Duration = Duration::from_millis(300);
+const SHORT_TIMEOUT: Duration = Duration::from_secs(1);
 
-async fn connect_display_with_timeout(socket_timeout: Duration) -> (ClassroomFixture, TestSocket) {
-    let server = TestServer::start_with(|config| config.socket_timeout = socket_timeout).await;
+async fn connect_display_with_short_timeout() -> (ClassroomFixture, TestSocket) {
+    let server = TestServer::start_with(|config| config.socket_timeout = SHORT_TIMEOUT).await;
     let fixture = ClassroomFixture::create_on(server).await;
-    let path = format!(
-        "{}/events",
-        fixture.classroom.get_display_path(&fixture.owner).await
-    );
-    let socket = TestSocket::connect(&fixture.server.client, &path).await;
+    let socket = fixture.classroom.connect_display(&fixture.owner).await;
     (fixture, socket)
 }
 
@@ -160,7 +156,7 @@ async fn client_that_sends_an_oversized_message_is_dropped() {
 
 #[tokio::test]
 async fn client_that_ignores_pings_is_dropped() {
-    let (_fixture, mut socket) = connect_display_with_timeout(SHORT_TIMEOUT).await;
+    let (_fixture, mut socket) = connect_display_with_short_timeout().await;
 
     // Reading the TCP stream directly bypasses the library's automatic pongs.
     let result = wait_for(socket.stream.get_mut().read_to_end(&mut Vec::new())).await;
@@ -170,8 +166,7 @@ async fn client_that_ignores_pings_is_dropped() {
 
 #[tokio::test]
 async fn client_that_answers_pings_stays_connected() {
-    let (_fixture, mut socket) = connect_display_with_timeout(Duration::from_secs(1)).await;
-    socket.receive_json().await;
+    let (_fixture, mut socket) = connect_display_with_short_timeout().await;
 
     for _ in 0..3 {
         assert!(matches!(
@@ -183,7 +178,7 @@ async fn client_that_answers_pings_stays_connected() {
 
 #[tokio::test]
 async fn client_that_sends_pongs_but_never_reads_is_dropped() {
-    let (fixture, mut socket) = connect_display_with_timeout(Duration::from_secs(1)).await;
+    let (fixture, mut socket) = connect_display_with_short_timeout().await;
     let ClassroomFixture {
         owner, classroom, ..
     } = &fixture;

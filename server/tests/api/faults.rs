@@ -79,13 +79,6 @@ impl<'a> Load<'a> {
     }
 }
 
-async fn connect_display(owner: &TestTeacher, classroom: &TestClassroom) -> TestSocket {
-    let path = format!("{}/events", classroom.get_display_path(owner).await);
-    let mut socket = TestSocket::connect(&owner.client, &path).await;
-    socket.receive_json().await;
-    socket
-}
-
 #[tokio::test]
 async fn acknowledged_awards_exist_exactly_once_after_sigkill_under_load() {
     let database = TestDatabase::create().await;
@@ -141,7 +134,7 @@ async fn award_through_one_instance_reaches_devices_and_displays_on_another() {
     } = ClassroomFixture::create().await;
     let remote_owner = owner.on_instance(&server.start_second_instance().await);
     let mut device = TestSocket::connect_to_events(&remote_owner.client).await;
-    let mut display = connect_display(&remote_owner, &classroom).await;
+    let mut display = classroom.connect_display(&remote_owner).await;
 
     owner
         .apply_operations(&[classroom.build_award(&[classroom.ana_id], 2)])
@@ -165,7 +158,7 @@ async fn open_sockets_resume_across_instances_after_database_connections_are_cut
         classroom,
     } = ClassroomFixture::create().await;
     let remote_owner = owner.on_instance(&server.start_second_instance().await);
-    let mut display = connect_display(&remote_owner, &classroom).await;
+    let mut display = classroom.connect_display(&remote_owner).await;
     let load = Load::new(&owner, &classroom);
 
     load.run_with_faults(async || server.database.terminate_connections().await)

@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{ApiResponse, TestServer, TestTeacher};
+use super::{ApiResponse, TestServer, TestSocket, TestTeacher};
 
 /// The ids of the class "4B": Ana and Ben, the behaviour Kindness (2) and the reward Sticker (3).
 pub struct TestClassroom {
@@ -58,6 +58,17 @@ impl TestClassroom {
                 .as_str()
                 .unwrap()
         )
+    }
+
+    /// Returns once the socket has received the initial state.
+    pub async fn connect_display(&self, teacher: &TestTeacher) -> TestSocket {
+        let path = self.get_display_path(teacher).await;
+        let mut socket = TestSocket::connect(&teacher.client, &format!("{path}/events")).await;
+        assert_eq!(
+            socket.receive_json().await,
+            teacher.client.get(&path).await.get_json()
+        );
+        socket
     }
 
     pub fn build_path(&self, suffix: &str) -> String {
