@@ -4,6 +4,7 @@ export const PAGE_MARGIN = 40;
 /** Includes the space beneath the header. */
 export const HEADER_HEIGHT = 68;
 export const GAP = 10;
+export const BORDER_WIDTH = 2;
 
 /** Sizes that depend on the number of students are set on the elements. */
 export const BOARD_STYLES = `
@@ -12,7 +13,7 @@ export const BOARD_STYLES = `
   header p { margin-left: auto; text-align: right; font-size: ${TYPOGRAPHY.label.fontSize}px; }
   .logo { width: 48px; height: 48px; }
   .badge { flex: none; min-width: 1.6em; padding: 0 0.4em; border-radius: 1em; line-height: 1.5; text-align: center; color: var(--onPoints); background: var(--points); }
-  .tile, .column { border: 2px solid var(--border); border-radius: 14px; }
+  .tile, .column { border: ${BORDER_WIDTH}px solid var(--border); border-radius: 14px; }
 
   .grid { flex: 1; display: grid; gap: ${GAP}px; place-content: center; }
   .tile { position: relative; display: flex; flex-direction: column; align-items: center; }

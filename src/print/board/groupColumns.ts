@@ -8,7 +8,7 @@ import { LIGHT_COLORS } from '@/theme/colors';
 import { renderFittedText } from '../fittedText';
 import { html, type Html } from '../html';
 import { getBadgeWidth } from './badge';
-import { GAP } from './boardStyles';
+import { BORDER_WIDTH, GAP } from './boardStyles';
 import { getColumnWidth, renderColumns, renderStudentRow } from './studentRow';
 
 const MAX_COLUMNS_PER_BAND = 5;
@@ -65,7 +65,9 @@ export function renderGroupPages(groupColumns: GroupColumn[], area: Size): Html[
   const width = Math.min(MAX_COLUMN_WIDTH, getColumnWidth(area.width, bands[0]?.length ?? 1));
   const countRows = (band: PrintedColumn[]): number => Math.max(...band.map(({ students }) => students.length));
   const getRowHeight = (pageBands: PrintedColumn[][]): number =>
-    Math.floor((area.height + GAP - pageBands.length * (HEADING_HEIGHT + GAP)) / sumBy(pageBands, countRows));
+    Math.floor(
+      (area.height + GAP - pageBands.length * (HEADING_HEIGHT + 2 * BORDER_WIDTH + GAP)) / sumBy(pageBands, countRows),
+    );
 
   const pages: PrintedColumn[][][] = [];
   for (const band of bands) {

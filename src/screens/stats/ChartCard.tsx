@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
-import { BarChart } from '@/components/reports/BarChart';
 import type { PointsChart } from '@/domain/pointsChart';
 
+import { BarChart } from './BarChart';
 import { FigureRow } from './FigureRow';
 import { TitledCard } from './TitledCard';
 
