@@ -2,7 +2,6 @@ import type { components } from '@/api/schema';
 
 type Schemas = components['schemas'];
 
-export type Absence = Schemas['Absence'];
 export type AwardBatch = Schemas['AwardBatch'];
 export type AwardScope = Schemas['AwardScope'];
 export type Behaviour = Schemas['Behaviour'];
@@ -26,7 +25,6 @@ export type OperationResult = Schemas['OperationResult'];
 export type Redemption = Schemas['Redemption'];
 export type RejectionCode = Schemas['RejectionCode'];
 export type Reward = Schemas['Reward'];
-export type Role = Schemas['Role'];
 export type ServerEvent = Schemas['ServerEvent'];
 export type SoundPrefs = Schemas['SoundPrefs'];
 export type Stats = Schemas['Stats'];
@@ -34,7 +32,6 @@ export type Student = Schemas['Student'];
 export type StudentReport = Schemas['StudentReport'];
 export type SyncResponse = Schemas['SyncResponse'];
 export type Teacher = Schemas['Teacher'];
-export type ToolList = Schemas['ToolList'];
 export type ToolListKind = Schemas['ToolListKind'];
 
 type WithoutClientId<Variant> = Variant extends unknown ? Omit<Variant, 'clientId'> : never;
