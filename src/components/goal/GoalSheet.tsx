@@ -9,6 +9,7 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { GOAL_SCHEMA } from '@/domain/classroomSchemas';
 import { formatCount } from '@/domain/formatCount';
+import { isGoalReached } from '@/domain/goal';
 import type { Classroom, Goal } from '@/domain/types';
 import { useEnqueueOperations } from '@/hooks/useEnqueueOperations';
 
@@ -20,11 +21,11 @@ interface GoalSheetProps {
   onClose: () => void;
 }
 
-/** Sets, edits or removes the class goal. An edit keeps the progress unless the teacher starts again. */
+/** Sets, edits or removes the class goal. An edit keeps the progress; a reached goal offers to start again. */
 export function GoalSheet({ classroom, onClose }: GoalSheetProps): ReactNode {
   const { id: classId, goal } = classroom;
   const enqueueOperations = useEnqueueOperations();
-  const [resetsProgress, setResetsProgress] = useState(false);
+  const [resetsProgress, setResetsProgress] = useState(goal !== null && isGoalReached(goal));
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
   const saveGoal = ({ name, targetPoints }: Pick<Goal, 'name' | 'targetPoints'>): void => {
@@ -43,7 +44,7 @@ export function GoalSheet({ classroom, onClose }: GoalSheetProps): ReactNode {
       subtitle="Every point earned helps the oak grow."
       initialValues={{ name: goal?.name ?? '', targetPoints: String(goal?.targetPoints ?? '') }}
       schema={GOAL_SCHEMA}
-      submitLabel={goal ? 'Save' : 'Set goal'}
+      submitLabel={goal && !resetsProgress ? 'Save' : 'Start new goal'}
       secondaryAction={goal && <Button variant="outline" label="Remove" onPress={() => setIsConfirmingRemoval(true)} />}
       onSubmit={saveGoal}
       onClose={onClose}

@@ -3,10 +3,15 @@ import { deburr } from 'es-toolkit';
 import { COMMON_FIRST_NAMES } from '../../constants/commonFirstNames';
 import { classifyHeader } from './headers';
 
-const LIST_MARKER =
-  /^(?:[#(]?\d+(?:[.):]\s*|\s+[-–—]\s+)|(?:[a-z][.)]|[A-Z]\)|\[[ xX]?\]|[o>+]) |[-–—*•·●○◦▪■□☐☑✓✔\p{Co}]+\s*)/u;
+/** "1.", "(2)" or "3 -". */
+const LIST_NUMBER = /[#(]?\d+(?:[.):]| [-–—] )/;
+/** "a)", "[x]", or the "o" that word processors use as a bullet. */
+const LIST_LETTER = /(?:[a-z][.)]|[A-Z]\)|\[[ xX]?\]|[o>+]) /;
+const LIST_BULLET = /[-–—*•·●○◦▪■□☐☑✓✔\uE000-\uF8FF]+/;
+const LIST_MARKER = new RegExp(`^(?:${LIST_NUMBER.source}|${LIST_LETTER.source}|${LIST_BULLET.source}) ?`);
 /** A note in brackets, or the rest of the line after a dash or a colon. */
 const ANNOTATION = / ?[([][^()[\]]*[)\]]|(?: [-–—]|:) .*/g;
+/** The end of "Ana Ruiz Year 4". */
 const CLASS_SUFFIX = /^(\S+ \S+.*?) (?:class|year|grade|room|table|group) \d\w*$/i;
 const HONORIFIC = /^(?:mr|mrs|ms|miss|mx|dr|master|mme|mlle|herr|frau|sra?)\.? /i;
 const NAME_SUFFIX = /^(?:jn?r|sn?r|ii|iii|iv)\.?$/i;
@@ -14,14 +19,21 @@ const NAME_SUFFIX = /^(?:jn?r|sn?r|ii|iii|iv)\.?$/i;
 const NON_NAME_WORD = /@|\p{L}{2}[._]\p{L}{2}|^\P{L}*$|^(?!\p{Lu}\p{Ll}{2,}\d{1,2}$).*\d/u;
 const EMOJI_WORD = /^\p{Extended_Pictographic}/u;
 
-/** Titles, footers, subheadings and gradebooks' placeholder rows. */
+const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?';
+const DAY_OF_MONTH = '\\d{1,2}(st|nd|rd|th)?';
+
 const HEADING_PATTERNS = [
+  // Titles, and gradebooks' placeholders: "Oak Class", "Test Student".
   /\b(class|classes|roster|register|school|academy|primary|elementary|students?|pupils?|children|attendance)\b/i,
+  /\b(list|term|report)$|\b(term|list) \d|:$/i,
+  // Subheadings: "Table 2".
   /^(year|grade|room|period|term|week|form|group|table|team|section|reception|kindergarten|boys|girls)(\b|\d)/i,
-  /^(totals?|count|average|points|printed|generated|exported|updated|created|date|report|source|notes?)\b/i,
-  /^page \d|\b(list|term|report)$|\b(term|list) \d|\b(19|20)\d\d ?[-–/] ?(20)?\d\d$/i,
-  /^((mon|tues|wednes|thurs|fri|satur|sun)day,? )?(\d{1,2}\w{0,2} )?(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)? (\d{1,2}\w{0,2},? )?\d{4}$/i,
-  /^(mon|tues|wednes|thurs|fri)day,? \d|:$/i,
+  // Footers: "Total 26", "Page 1 of 2".
+  /^(totals?|count|average|points|printed|generated|exported|updated|created|date|report|source|notes?|page \d+)\b/i,
+  // Dates: "Autumn 2026-27", "Monday 11 January", "January 11, 2027".
+  /\b20\d\d ?[-–/] ?(20)?\d\d$/,
+  /^(mon|tues|wednes|thurs|fri)day,? (\d|\w+ \d)/i,
+  new RegExp(`^(${DAY_OF_MONTH} )?${MONTH} (${DAY_OF_MONTH},? )?\\d{4}$`, 'i'),
 ];
 /** Values of the columns that stand beside names. */
 const ATTRIBUTE_VALUE = /^(m|f|male|female|boy|girl|y|n|yes|no|true|false|n\/a|null|none|present|absent|active)$/i;

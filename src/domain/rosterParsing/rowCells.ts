@@ -43,10 +43,15 @@ export function createRowReader(
   };
 
   const readCells = (row: string[]): NameCell[] => {
-    const indexes = choice === 'all' ? columns.map(({ index }) => index) : [choice];
-    if (header.length > 0) return indexes.map((index) => readHeadedRow(row, index));
-    if (delimiter === ',' && choice === 1 && isName(row[0] ?? '') && isName(row[1] ?? '')) {
-      return [{ text: `${stripDecorations(row[0] ?? '')}, ${row[1]}` }];
+    if (header.length > 0) {
+      return (choice === 'all' ? columns.map(({ index }) => index) : [choice]).map((index) =>
+        readHeadedRow(row, index),
+      );
+    }
+    // "Ruiz, Ana" is put back together, so that the preview can show the surname that was left out.
+    const [surname = '', firstName = ''] = row;
+    if (delimiter === ',' && choice === 1 && isName(surname) && isName(firstName)) {
+      return [{ text: `${stripDecorations(surname)}, ${firstName}` }];
     }
     // A line without the delimiter, such as "Ben Okafor" under "Ruiz, Ana", is a whole name.
     const cells = row.length === 1 || choice === 'all' ? row : [row[choice] ?? ''];

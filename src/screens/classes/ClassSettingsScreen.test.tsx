@@ -34,7 +34,7 @@ test('sets a goal', async () => {
   await pressControl(/^Set a class goal/);
   await fillField('Goal', 'Picnic');
   await fillField('Points to reach', '1,000');
-  await pressControl('Set goal');
+  await pressControl('Start new goal');
 
   expect(await screen.findByRole('button', { name: 'Picnic, 0 of 1000 points' })).toBeOnTheScreen();
 });
@@ -54,9 +54,19 @@ test('a goal can start again from zero', async () => {
 
   await pressControl(/^Picnic/);
   await fireEventAsync(await screen.findByLabelText('Start again from 0'), 'valueChange', true);
-  await pressControl('Save');
+  await pressControl('Start new goal');
 
   expect(await screen.findByRole('button', { name: 'Picnic, 0 of 100 points' })).toBeOnTheScreen();
+});
+
+test('the goal after a reached one starts from zero', async () => {
+  await renderApp({ path, classrooms: [buildClassroom({ goal: { ...goal, progressPoints: 100 } })] });
+
+  await pressControl(/^Picnic/);
+  await fillField('Goal', 'Film afternoon');
+  await pressControl('Start new goal');
+
+  expect(await screen.findByRole('button', { name: 'Film afternoon, 0 of 100 points' })).toBeOnTheScreen();
 });
 
 test('removes the goal after a confirmation', async () => {
