@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { getChromiumLaunchOptions } from './dev/chromium';
+import { getChromiumLaunchOptions } from './dev/browser';
 
 const SCREEN_FILES = { testDir: 'e2e/screenshots', testMatch: '*.screens.ts', timeout: 300_000 };
 

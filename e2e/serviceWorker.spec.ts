@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { generateServiceWorker } from '../scripts/buildWeb';
 import { createClassroom, expect, openSignedIn, test } from './support/fixtures';
-import { startTestServer, WEB_DIRECTORY } from './support/testServer';
+import { startTestServer, WEB_DIRECTORY } from '../dev/testServer';
 
 test.use({ serviceWorkers: 'allow' });
 

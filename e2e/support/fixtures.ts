@@ -5,9 +5,10 @@ import { loadDemoData, type DemoClassrooms } from '../../dev/demo/loadDemoData';
 import { signUpTeacher, type TeacherAccount, type TeacherDetails } from '../../dev/demo/teacherAccount';
 import type { ReceivedMail } from '../../dev/mail/smtpSink';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { startTestServer, type TestServer } from './testServer';
+import { startTestServer, type TestServer } from '../../dev/testServer';
 
 export { expect };
+export { openSignedIn } from '../../dev/browser';
 export { createClassroom } from '../../dev/demo/createClassroom';
 export { shareClassroom } from '../../dev/demo/teacherAccount';
 
@@ -69,11 +70,3 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
       return findMail()!;
     }),
 });
-
-/** Opens `path` with `teacher`'s session already stored, as after an earlier sign-in. */
-export async function openSignedIn(page: Page, teacher: TeacherAccount, path = '/classes') {
-  await page.goto('/manifest.json');
-  const session = JSON.stringify({ teacherId: teacher.id, token: teacher.token });
-  await page.evaluate((value) => localStorage.setItem('tallywood.session', value), session);
-  await page.goto(path);
-}

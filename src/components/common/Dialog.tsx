@@ -41,7 +41,7 @@ export function Dialog({ title, message, actions, onClose, children }: DialogPro
           >
             <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView}>
               <View ref={contentRef} style={styles.content}>
-                <AppText role="heading" variant="title">
+                <AppText role="heading" aria-level={1} variant="title">
                   {title}
                 </AppText>
                 {message && <AppText color="textSecondary">{message}</AppText>}

@@ -41,7 +41,7 @@ export function ScreenHeader({ title, subtitle, dismissal = 'back', action, inve
       </View>
       <View style={styles.titles}>
         {title && (
-          <AppText role="heading" variant="label" color={color} align="center" numberOfLines={2}>
+          <AppText role="heading" aria-level={1} variant="label" color={color} align="center" numberOfLines={2}>
             {title}
           </AppText>
         )}

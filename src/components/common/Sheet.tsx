@@ -77,7 +77,7 @@ export function Sheet({
           {header ?? (
             <>
               <View style={styles.titles}>
-                <AppText role="heading" variant="title">
+                <AppText role="heading" aria-level={1} variant="title">
                   {title}
                 </AppText>
                 {subtitle && (

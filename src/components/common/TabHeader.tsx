@@ -13,7 +13,7 @@ interface TabHeaderProps {
 export function TabHeader({ title, action }: TabHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.title}>
+      <AppText role="heading" aria-level={1} variant="display" maxFontSizeMultiplier={1.3} style={styles.title}>
         {title}
       </AppText>
       {action}

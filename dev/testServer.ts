@@ -1,14 +1,24 @@
 import getPort from 'get-port';
+import type { QueryResultRow } from 'pg';
 
-import { createDatabase, dropDatabase, getDatabaseUrl, queryDatabase } from '../../dev/database';
-import { startSmtpSink } from '../../dev/mail/smtpSink';
-import { startServer, type ServerOptions } from '../../dev/serverProcess';
-import { DEBUG_SERVER_BINARY } from '../../scripts/buildServer';
+import { DEBUG_SERVER_BINARY } from '../scripts/buildServer';
+import { createDatabase, dropDatabase, getDatabaseUrl, queryDatabase } from './database';
+import { startSmtpSink, type ReceivedMail } from './mail/smtpSink';
+import { startServer, type ServerOptions } from './serverProcess';
 
 export const WEB_DIRECTORY = 'build/web';
 
+export interface TestServer {
+  url: string;
+  mail: ReceivedMail[];
+  query: (sql: string, values?: unknown[]) => Promise<QueryResultRow[]>;
+  /** Kills the process and starts another on the same port and database. */
+  restart: () => Promise<void>;
+  dispose: () => Promise<void>;
+}
+
 /** The real server on loopback, with a database and an SMTP sink of its own. */
-export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
+export async function startTestServer(overrides: Partial<ServerOptions> = {}): Promise<TestServer> {
   const port = await getPort({ host: '127.0.0.1' });
   const smtpPort = await getPort({ host: '127.0.0.1' });
   const url = `http://127.0.0.1:${port}`;
@@ -31,7 +41,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
   return {
     url,
     mail: smtpSink.messages,
-    query: (sql: string, values?: unknown[]) => queryDatabase(databaseUrl, sql, values),
+    query: (sql, values) => queryDatabase(databaseUrl, sql, values),
     async restart() {
       await serverProcess.stop('SIGKILL');
       serverProcess = await startServer(options);
@@ -43,5 +53,3 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     },
   };
 }
-
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
