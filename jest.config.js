@@ -6,7 +6,6 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'standard-navigation',
-  'immer',
   'uuid',
 ];
 
