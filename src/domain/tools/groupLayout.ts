@@ -7,7 +7,7 @@ export const GROUP_CARD_PADDING = 8;
 /** Measurements of a card's parts, as multiples of the width of one member's cell. */
 export const GROUP_PROPORTIONS = { numberWidth: 0.62, avatarSize: 0.82, nameHeight: 0.5 };
 
-const MIN_CELL_WIDTH = 58;
+const MIN_CELL_WIDTH = 54;
 const MAX_CELL_WIDTH = 190;
 
 export interface GroupLayout {

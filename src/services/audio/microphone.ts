@@ -2,7 +2,6 @@ import { Mutex } from 'es-toolkit';
 import {
   AudioModule,
   getRecordingPermissionsAsync,
-  PermissionStatus,
   RecordingPresets,
   requestRecordingPermissionsAsync,
   type AudioRecorder,
@@ -12,6 +11,7 @@ import { Linking, Platform } from 'react-native';
 
 import { SILENCE_DBFS } from '@/domain/tools/noiseLevel';
 
+import { createPermissionRequester } from '../permissionRequester';
 import { setAudioMode } from './audioMode';
 import type { Microphone, MicrophoneSession } from './types';
 
@@ -33,13 +33,8 @@ function deleteRecordings(): void {
   if (directory.exists) directory.delete();
 }
 
-/** Asks once. On Android each request pauses the app, and the noise meter reopens the microphone when it resumes. */
-async function requestPermission(): Promise<boolean> {
-  const { status, granted } = await getRecordingPermissionsAsync();
-  return status === PermissionStatus.UNDETERMINED ? (await requestRecordingPermissionsAsync()).granted : granted;
-}
-
 export function createMicrophone(): Microphone {
+  const requestPermission = createPermissionRequester(getRecordingPermissionsAsync, requestRecordingPermissionsAsync);
   // Sessions share the audio mode and the directory, so each waits until the previous one has closed.
   const sessionLock = new Mutex();
   // A recording remains if the app was terminated during a session.

@@ -3,7 +3,6 @@ import {
   AndroidImportance,
   cancelScheduledNotificationAsync,
   getPermissionsAsync,
-  PermissionStatus,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
@@ -13,15 +12,12 @@ import {
 import type { SoundChoice } from '@/constants/sounds';
 import { getSoundName } from '@/domain/sounds';
 
+import { createPermissionRequester } from '../permissionRequester';
 import type { Notifications } from './types';
 
 const TIME_UP_IDENTIFIER = 'time-up';
 
-/** Asks once. Android would otherwise ask again after a refusal. */
-async function requestPermission(): Promise<boolean> {
-  const { status, granted } = await getPermissionsAsync();
-  return status === PermissionStatus.UNDETERMINED ? (await requestPermissionsAsync()).granted : granted;
-}
+const requestPermission = createPermissionRequester(getPermissionsAsync, requestPermissionsAsync);
 
 async function scheduleTimeUp(deadline: number, sound: SoundChoice): Promise<boolean> {
   // app.json bundles these files. Android fixes a channel's sound at creation, so each sound has its own channel.

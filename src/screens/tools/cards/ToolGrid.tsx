@@ -17,8 +17,8 @@ import { ToolPicture } from './ToolPicture';
 
 const FOUR_COLUMN_MIN_WIDTH = 860;
 const PICTURE_HEIGHT = 86;
-/** Pictures grow with a card that is wider than this. */
-const REFERENCE_CARD_WIDTH = 175;
+/** The column width at which a picture has `PICTURE_HEIGHT`. */
+const REFERENCE_CARD_WIDTH = 184;
 const MAX_PICTURE_SCALE = 1.8;
 
 export function ToolGrid({ classId }: { classId: string | undefined }): ReactNode {

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
+import { useDesignTokens } from '@/context/AppearanceContext';
 
 import { StudentsGate, type StudentToolProps } from '../shared/StudentsGate';
 import { ToolLayout } from '../shared/ToolLayout';
 import { useToolAward } from '../shared/useToolAward';
+import { useToolRoute } from '../shared/useToolRoute';
 import { PickerScene } from './PickerScene';
 import { RoundProgress } from './RoundProgress';
 import { useNamePicker } from './useNamePicker';
@@ -13,6 +15,9 @@ import { useNamePicker } from './useNamePicker';
 function NamePicker({ classroom, presentStudents }: StudentToolProps): ReactNode {
   const { isPicking, winner, pickedStudents, pickName, startNewRound } = useNamePicker(classroom.id, presentStudents);
   const { openAwardSheet, awardOverlay } = useToolAward(classroom);
+  const { isFullScreen } = useToolRoute();
+  const { textScale } = useDesignTokens();
+  const hasIcons = !isFullScreen && textScale <= 1;
 
   return (
     <ToolLayout
@@ -29,7 +34,7 @@ function NamePicker({ classroom, presentStudents }: StudentToolProps): ReactNode
           <Button
             grow
             variant={winner ? 'tonal' : 'primary'}
-            icon="shuffle"
+            icon={hasIcons ? 'shuffle' : undefined}
             label={winner ? 'Pick again' : 'Pick a name'}
             loading={isPicking}
             onPress={pickName}
@@ -37,7 +42,7 @@ function NamePicker({ classroom, presentStudents }: StudentToolProps): ReactNode
           {winner && (
             <Button
               grow
-              icon="star-outline"
+              icon={hasIcons ? 'star-outline' : undefined}
               label="Award points"
               onPress={() => openAwardSheet({ students: [winner], scope: 'student' })}
             />

@@ -8,8 +8,8 @@ import type { ForestColors } from '@/theme/sceneColors';
 
 /** A fir of `TREE_HEIGHT`, standing on the origin. */
 const TREE_PATH =
-  'M0-72q2 0 3.5 3L14-52q1 3.5-3 4l9 15q1 4-3.5 4.5L26-14q1 4.5-4 5L4-8V4h-8V-8l-18-1q-5-.5-4-5l9.5-14.5q-4.5-.5-3.5-4.5l9-15q-4-.5-3-4l10.5-17q1.5-3 3.5-3z';
-const TREE_HEIGHT = 72;
+  'M0-64q2 0 3.5 3L14-44q1 3.5-3 4l9 15q1 4-3.5 4.5L26-6q1 4.5-4 6h-44q-5-1.5-4-6l9.5-14.5q-4.5-.5-3.5-4.5l9-15q-4-.5-3-4l10.5-17q1.5-3 3.5-3z';
+const TREE_HEIGHT = 64;
 const HEIGHT_VARIATIONS = [1, 0.8, 0.93, 0.74, 0.86];
 
 interface ForestProps extends Size {
@@ -19,8 +19,8 @@ interface ForestProps extends Size {
 
 /** Two rows of firs along the bottom of the parent, taller towards the edges, behind a low hill. */
 export function Forest({ width, height, colors, groundHeight }: ForestProps): ReactNode {
-  const maxTreeHeight = height - groundHeight / 2;
-  const gapCount = Math.max(Math.round(width / (maxTreeHeight * 0.36)), 2);
+  const maxTreeHeight = Math.min(height - groundHeight / 2, width * 0.62);
+  const gapCount = 2 * Math.ceil(width / (maxTreeHeight * 0.66));
   const baseline = height - groundHeight / 2;
 
   function renderTree(index: number): ReactNode {

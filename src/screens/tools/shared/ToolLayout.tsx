@@ -11,12 +11,14 @@ import type { Size } from '@/domain/geometry';
 import { useFullScreen } from '@/hooks/useFullScreen';
 import { useKeepScreenAwake } from '@/hooks/useKeepScreenAwake';
 import { radius } from '@/theme/radius';
-import { CONTENT_WIDTHS, spacing } from '@/theme/spacing';
+import { CONTENT_WIDTHS, MIN_TARGET_SIZE, spacing } from '@/theme/spacing';
 
 import { Stage } from './Stage';
 import { useToolRoute } from './useToolRoute';
 
 const SIDE_PANEL_WIDTH = 352;
+/** A landscape window lower than this has no room for the settings under the stage. */
+const MIN_STACKED_HEIGHT = 640;
 
 interface ToolLayoutProps {
   subtitle?: string;
@@ -27,7 +29,7 @@ interface ToolLayoutProps {
   keepsScreenAwake?: boolean;
   renderStage: (size: Size) => ReactNode;
   overlay?: ReactNode;
-  /** What only the teacher needs. It is hidden in full screen, and stands beside the stage in landscape. */
+  /** What only the teacher needs. It is hidden in full screen, and stands beside the stage on a phone in landscape. */
   settings?: ReactNode;
   /** The main buttons, which full screen keeps. */
   actions: ReactNode;
@@ -52,7 +54,7 @@ export function ToolLayout({
   useKeepScreenAwake(isFocused && keepsScreenAwake);
 
   const hasSettings = Boolean(settings) && !isFullScreen;
-  const hasSidePanel = hasSettings && width > height;
+  const hasSidePanel = hasSettings && width > height && height < MIN_STACKED_HEIGHT;
   const paddingLeft = Math.max(insets.left, spacing.md);
   const paddingRight = Math.max(insets.right, spacing.md);
   const paddingBottom = Math.max(insets.bottom, spacing.md);
@@ -115,6 +117,8 @@ export function ToolLayout({
             </ScrollView>
           )}
           <View style={[styles.column, styles.actions]}>
+            {/* Balances the button at the other end, where there is room to centre the actions. */}
+            {isFullScreen && width > CONTENT_WIDTHS.narrow && <View style={styles.balance} />}
             <View style={styles.fill}>{actions}</View>
             {isFullScreen && fullScreenButton}
           </View>
@@ -130,6 +134,7 @@ const styles = StyleSheet.create({
   header: { paddingBottom: spacing.xs },
   fullScreenMargin: { height: spacing.sm },
   fullScreenButton: { marginRight: -spacing.sm },
+  balance: { width: MIN_TARGET_SIZE - spacing.sm },
   bottomPanel: { maxHeight: '60%', gap: spacing.compact, paddingTop: spacing.compact },
   sidePanel: { gap: spacing.compact, paddingLeft: spacing.md, borderTopLeftRadius: radius.xl },
   column: { alignSelf: 'center', width: '100%', maxWidth: CONTENT_WIDTHS.narrow },

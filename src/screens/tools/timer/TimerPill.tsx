@@ -59,13 +59,16 @@ function ActiveTimerRow(): ReactNode {
             onPress={toggleTimer}
           />
         )}
-        <IconButton
-          icon="close"
-          iconSize={20}
-          label={isFinished ? 'Dismiss timer' : 'Stop timer'}
-          color={color}
-          onPress={resetTimer}
-        />
+        {/* A running timer has no stop button, since a stray tap beside the screen's own buttons would lose it. */}
+        {!isRunning && (
+          <IconButton
+            icon="close"
+            iconSize={20}
+            label={isFinished ? 'Dismiss timer' : 'Stop timer'}
+            color={color}
+            onPress={resetTimer}
+          />
+        )}
       </View>
     </View>
   );

@@ -33,16 +33,18 @@ interface WheelFaceProps {
 
 /** The part of the wheel that turns. */
 export function WheelFace({ diameter, items, rotation, winnerIndex }: WheelFaceProps): ReactNode {
-  const { colors, accents, isDark } = useDesignTokens();
+  const { colors, accents, isDark, reducedStimulation } = useDesignTokens();
   const highlightColor = useHighlightColor();
   const segmentAngle = getSegmentAngle(items.length);
   const Label = items.length <= MAX_UPRIGHT_LABEL_COUNT ? UprightLabel : RadialLabel;
   const segments = items.map((text, index) => {
-    const { tint, strong } =
-      index === winnerIndex
-        ? { tint: highlightColor, strong: SCENE_COLORS.onHighlight }
-        : accents[getSegmentAccent(index, items.length)];
-    return { text, angle: index * segmentAngle, fill: tint, color: strong };
+    const angle = index * segmentAngle;
+    if (index === winnerIndex) return { text, angle, fill: highlightColor, color: SCENE_COLORS.onHighlight };
+    const { tint, strong } = accents[getSegmentAccent(index, items.length)];
+    // The dark theme's tints are too dim to tell apart from the back of a room.
+    return isDark && !reducedStimulation
+      ? { text, angle, fill: strong, color: tint }
+      : { text, angle, fill: tint, color: strong };
   });
 
   return (
