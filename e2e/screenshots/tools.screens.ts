@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { getButton, pickBehaviour } from '../support/board';
 import { test } from '../support/captureScreen';
-import { installToneMicrophone } from '../support/toneMicrophone';
 import { createClassroom, expect, openSignedIn } from '../support/fixtures';
+import { installToneMicrophone } from '../support/toneMicrophone';
 
 const ALL_VARIANTS = ['phone', 'dark', 'small', 'landscape', 'tablet', 'desktop'] as const;
 const FULL_SCREEN_VARIANTS = ['phone', 'landscape', 'projector'] as const;
@@ -12,15 +13,15 @@ const NICKNAMES = (
 ).split(' ');
 
 function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
+  return getButton(page, name).click();
 }
 
-/** Opens a tool's full-screen view by its address, since a browser window in full screen cannot be resized. */
 async function openFullScreen(page: Page, toolPath: string) {
   await page.goto(`/tools/${toolPath}?fullScreen=true`);
   await expect(page.getByRole('button', { name: 'Exit full screen' })).toBeVisible();
 }
 
+// A browser window in full screen cannot be resized to the variants.
 test.beforeEach(({ page }) =>
   page.addInitScript(() => (Element.prototype.requestFullscreen = () => Promise.resolve())),
 );
@@ -116,6 +117,9 @@ test('name picker and group maker', async ({ page, teacher, captureScreen }) => 
   await pressButton(page, 'Pick a name');
   await expect(page.getByText('It’s your turn,', { exact: true })).toBeVisible();
   await captureScreen('name-picker', [...ALL_VARIANTS]);
+  await pressButton(page, 'Award points');
+  await pickBehaviour(page, 'Kindness');
+  await captureScreen('name-picker-awarded', ['phone']);
   await pressButton(page, 'Full screen');
   await captureScreen('name-picker-full-screen', [...FULL_SCREEN_VARIANTS]);
 
