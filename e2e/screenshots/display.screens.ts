@@ -26,22 +26,14 @@ test('Present', async ({ page, teacher, demo, captureScreen }) => {
   await captureScreen('present-leaderboard', ['dark', 'projector']);
 });
 
-for (const [variant, viewport] of [
-  ['dark', { width: 390, height: 844 }],
-  ['projector', { width: 1920, height: 1080 }],
-] as const) {
-  test(`Present celebrating (${variant})`, async ({ page, teacher, demo: { class5A }, captureScreen }) => {
-    // A paused clock holds the celebration, but also stops the page from following a resize.
-    await page.setViewportSize(viewport);
-    await page.clock.install();
-    await openSignedIn(page, teacher, `/classes/${class5A.id}/present`);
-    await expect(page.getByText('points together')).toBeVisible();
-    await teacher.sendOperations(buildKindnessAward(class5A, ['Ivy']));
-    await expect(page.getByText('Well done')).toBeVisible();
-    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
-    await captureScreen(`present-award-${variant}`, [variant]);
-  });
-}
+test('Present celebrating', async ({ page, teacher, demo: { class5A }, captureScreen }) => {
+  await openSignedIn(page, teacher, `/classes/${class5A.id}/present`);
+  await expect(page.getByText('points together')).toBeVisible();
+  // Awards are celebrated in turn, so these last through the captures.
+  await teacher.sendOperations(...range(15).map(() => buildKindnessAward(class5A, ['Ivy'])));
+  await expect(page.getByText('Well done')).toBeVisible();
+  await captureScreen('present-award', ['dark', 'projector']);
+});
 
 test('Present with 0, 1 and 60 students', async ({ page, teacher, captureScreen }) => {
   const fullClass = await createClassroom(teacher, {
