@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 
 import { WaveFile } from 'wavefile';
 
-import { getChromiumLaunchOptions } from '../dev/chromium';
+import { getChromiumLaunchOptions } from '../dev/browser';
 import { test as base, expect, openSignedIn } from './support/fixtures';
 import { recordPlayedSounds } from './support/playedSounds';
 

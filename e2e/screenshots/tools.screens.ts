@@ -37,7 +37,7 @@ test('tools tab and unavailable tools', async ({ page, teacher, server, captureS
     nicknames: [],
   });
   await page.goto(`/tools/group-maker?classId=${emptyClassroom.id}`);
-  await expect(page.getByText('No students yet')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No students yet' })).toBeVisible();
   await captureScreen('tool-no-students', ['phone', 'small']);
 
   await page.goto('/tools');
@@ -52,7 +52,7 @@ test('tools tab and unavailable tools', async ({ page, teacher, server, captureS
 
   await server.query("UPDATE teachers SET trial_ends_at = now() - interval '2 days' WHERE email = $1", [teacher.email]);
   await page.goto('/tools');
-  await expect(page.getByText(/ended/)).toBeVisible();
+  await expect(page.getByText(/ended/).filter({ visible: true }).last()).toBeVisible();
   await page.getByRole('button', { name: /^Timer/ }).click();
   await captureScreen('tool-paywalled', ['phone']);
 });
@@ -93,6 +93,13 @@ test('noise meter', async ({ page, teacher, captureScreen }) => {
   await openSignedIn(page, teacher, '/tools/noise-meter');
   await expect(page.getByText(/Microphone access is off|didn’t start/)).toBeVisible();
   await captureScreen('noise-meter-unavailable', ['phone', 'small']);
+
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('Denied', 'NotAllowedError'));
+  });
+  await pressButton(page, 'Try again');
+  await expect(page.getByText('Microphone access is off')).toBeVisible();
+  await captureScreen('noise-meter-denied', ['phone', 'small']);
 
   const setLevel = await installToneMicrophone(page);
   await page.reload();

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { AppText, type AppTextProps } from '@/components/common/AppText';
 import type { Size } from '@/domain/geometry';
 import { fitParagraph } from '@/domain/paragraphFit';
-import { TYPOGRAPHY } from '@/theme/typography';
+
+/** Only a long name in a small cell shrinks this far, which reads better than a name broken inside a word. */
+const MIN_FONT_SIZE = 9;
 
 interface FittedParagraphProps extends Omit<AppTextProps, 'children' | 'fontSize'> {
   text: string;
@@ -13,7 +15,7 @@ interface FittedParagraphProps extends Omit<AppTextProps, 'children' | 'fontSize
 
 /** Bold text at the largest size at which it wraps inside `box`. */
 export function FittedParagraph({ text, box, maxFontSize, style, ...textProps }: FittedParagraphProps): ReactNode {
-  const fontSize = fitParagraph(text, box, { min: Math.min(TYPOGRAPHY.tab.fontSize, maxFontSize), max: maxFontSize });
+  const fontSize = fitParagraph(text, box, { min: MIN_FONT_SIZE, max: maxFontSize });
 
   return (
     <AppText bold align="center" {...textProps} fontSize={fontSize} style={[{ width: box.width }, style]}>

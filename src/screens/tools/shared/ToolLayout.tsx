@@ -84,7 +84,7 @@ export function ToolLayout({
     >
       {inverse && isFocused && <StatusBar style="light" />}
       {isFullScreen ? (
-        <View role="heading" aria-label={title} style={styles.fullScreenMargin} />
+        <View role="heading" aria-level={1} aria-label={title} style={styles.fullScreenMargin} />
       ) : (
         <View style={[styles.header, { paddingLeft, paddingRight }]}>
           <ScreenHeader

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AwardSheet } from '@/components/award/AwardSheet';
 import { UndoSnackbar } from '@/components/award/UndoSnackbar';
 import { Confetti } from '@/components/effects/Confetti';
+import { useDesignTokens } from '@/context/AppearanceContext';
 import type { AwardRecipients } from '@/domain/awards';
 import type { Classroom } from '@/domain/types';
 import { useAwardPoints } from '@/hooks/useAwardPoints';
+import { radius } from '@/theme/radius';
 import { CONTENT_WIDTHS, spacing } from '@/theme/spacing';
 
 interface ToolAward {
@@ -16,6 +18,7 @@ interface ToolAward {
 }
 
 export function useToolAward(classroom: Classroom): ToolAward {
+  const { colors } = useDesignTokens();
   const awardControls = useAwardPoints(classroom);
   const [recipients, setRecipients] = useState<AwardRecipients>();
   const { undoableAward, requireAccess, awardPoints } = awardControls;
@@ -28,7 +31,10 @@ export function useToolAward(classroom: Classroom): ToolAward {
       <>
         {undoableAward && <Confetti key={undoableAward.batchId} radius={180} />}
         <View style={styles.snackbar}>
-          <UndoSnackbar awardControls={awardControls} />
+          {/* The outline sets the snackbar off from a stage of the same colour. */}
+          <View style={undoableAward && [styles.outline, { backgroundColor: colors.onInverseSurfaceSecondary }]}>
+            <UndoSnackbar awardControls={awardControls} />
+          </View>
         </View>
         {recipients && (
           <AwardSheet
@@ -44,5 +50,6 @@ export function useToolAward(classroom: Classroom): ToolAward {
 }
 
 const styles = StyleSheet.create({
+  outline: { padding: 1, borderRadius: radius.lg + 1 },
   snackbar: { alignSelf: 'center', width: '100%', maxWidth: CONTENT_WIDTHS.narrow, paddingHorizontal: spacing.sm },
 });
