@@ -5,8 +5,9 @@ import { createDeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/types';
 
 import { registerDevCommands } from './devCommands';
-import { createFakeBilling, putEntitlement, type FakeBillingMode } from './fakeBilling';
+import { createFakeBilling, type FakeBillingMode } from './fakeBilling';
 import { createFakePush, emitTestMessage } from './fakePush';
+import { putEntitlement } from './putEntitlement';
 
 async function setEntitlement(services: Services, entitlement: Entitlement): Promise<void> {
   const session = await services.tokenStorage.loadSession();

@@ -1,21 +1,13 @@
-import type { AxiosInstance } from 'axios';
 import { delay } from 'es-toolkit';
 
-import type { Entitlement } from '@/domain/types';
 import { createServerBilling } from '@/services/billing/serverBilling';
 import type { Billing, BillingDependencies } from '@/services/billing/types';
 
-import { DEV_BILLING_SECRET } from './settings';
+import { putEntitlement } from './putEntitlement';
 
 const DELAY_MS = 5000;
 
 export type FakeBillingMode = 'succeed' | 'fail' | 'delay';
-
-/** The request that a payment system sends after a payment or a cancellation. */
-export async function putEntitlement(apiClient: AxiosInstance, email: string, entitlement: Entitlement): Promise<void> {
-  const headers = { Authorization: `Bearer ${DEV_BILLING_SECRET}` };
-  await apiClient.put('/billing/entitlement', { email, entitlement }, { headers });
-}
 
 /** A payment system that takes no money. `getMode` is read at each call. */
 export function createFakeBilling(dependencies: BillingDependencies, getMode: () => FakeBillingMode): Billing {

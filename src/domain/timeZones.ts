@@ -4,6 +4,12 @@ import { deburr } from 'es-toolkit';
 
 export const FALLBACK_TIME_ZONE = 'UTC';
 
+const INFORMAL_COUNTRY_NAMES: Record<string, string> = {
+  AE: 'UAE',
+  GB: 'UK Britain England Scotland Wales Northern Ireland',
+  US: 'USA',
+};
+
 export interface TimeZoneOption {
   /** The IANA name. */
   name: string;
@@ -11,7 +17,8 @@ export interface TimeZoneOption {
   description: string;
   /** Every IANA name, current or deprecated, of this country with the same clock. */
   aliases: string[];
-  mainCities: string[];
+  /** Main cities and informal country names, for searching. */
+  keywords: string[];
 }
 
 /** "America/New_York" becomes "New York". */
@@ -20,19 +27,19 @@ export function getTimeZoneCity(timeZone: string): string {
 }
 
 const TIME_ZONE_OPTIONS: TimeZoneOption[] = [
-  ...rawTimeZones.map(({ name, countryName, alternativeName, group, mainCities }) => ({
+  ...rawTimeZones.map(({ name, countryName, alternativeName, countryCode, group, mainCities }) => ({
     name,
     city: getTimeZoneCity(name),
-    description: `${countryName} · ${alternativeName}`,
+    description: alternativeName.includes(countryName) ? alternativeName : `${countryName} · ${alternativeName}`,
     aliases: [name, ...group],
-    mainCities,
+    keywords: [...mainCities, INFORMAL_COUNTRY_NAMES[countryCode] ?? ''],
   })),
   {
     name: FALLBACK_TIME_ZONE,
     city: 'UTC',
     description: 'Coordinated Universal Time',
     aliases: ['UTC', 'Etc/UTC', 'GMT', 'Etc/GMT'],
-    mainCities: [],
+    keywords: [],
   },
 ].sort((first, second) => (first.city < second.city ? -1 : 1));
 
@@ -52,8 +59,8 @@ export function searchTimeZones(query: string): TimeZoneOption[] {
   const queryWords = splitIntoWords(query);
   if (queryWords.length === 0) return TIME_ZONE_OPTIONS;
 
-  return TIME_ZONE_OPTIONS.filter(({ description, aliases, mainCities }) => {
-    const words = splitIntoWords([description, ...aliases, ...mainCities].join(' '));
+  return TIME_ZONE_OPTIONS.filter(({ description, aliases, keywords }) => {
+    const words = splitIntoWords([description, ...aliases, ...keywords].join(' '));
     return queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)));
   });
 }

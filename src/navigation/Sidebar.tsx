@@ -63,7 +63,7 @@ export function Sidebar({ location }: { location: ActiveLocation }): ReactNode {
           );
         })}
       </ScrollView>
-      <TrialBanner />
+      <TrialBanner compact />
       <SidebarAccount />
     </View>
   );

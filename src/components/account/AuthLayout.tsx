@@ -12,6 +12,8 @@ import { BrandPanel } from './BrandPanel';
 
 const SPLIT_LAYOUT_MIN_WIDTH = 2 * CONTENT_WIDTHS.narrow;
 const CENTRED_LAYOUT_MIN_HEIGHT = 960;
+/** On a phone in landscape, a pinned button would leave no room for the focused field. */
+const PINNED_ACTION_MIN_HEIGHT = 560;
 
 interface AuthLayoutProps extends PropsWithChildren {
   title: string;
@@ -39,12 +41,7 @@ export function AuthLayout({
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasBrandPanel = useSession().status === 'signedOut' && width >= SPLIT_LAYOUT_MIN_WIDTH;
   const isCentred = width >= SPLIT_LAYOUT_MIN_WIDTH || height >= CENTRED_LAYOUT_MIN_HEIGHT;
-  const actions = (
-    <>
-      {action}
-      {!isKeyboardVisible && secondaryAction}
-    </>
-  );
+  const isActionPinned = isKeyboardVisible && height >= PINNED_ACTION_MIN_HEIGHT;
 
   return (
     <View style={styles.row}>
@@ -52,7 +49,7 @@ export function AuthLayout({
       <Screen
         width="narrow"
         header={header}
-        footer={!isCentred && <View style={[styles.actions, styles.footer]}>{actions}</View>}
+        footer={isActionPinned && <View style={[styles.actions, styles.footer]}>{action}</View>}
         contentStyle={[styles.content, isCentred && styles.centred]}
       >
         {!hasBrandPanel && !isKeyboardVisible && picture}
@@ -63,7 +60,7 @@ export function AuthLayout({
           {message && <AppText color="textSecondary">{message}</AppText>}
         </View>
         {children}
-        {isCentred && <View style={[styles.actions, styles.inlineActions]}>{actions}</View>}
+        {!isActionPinned && (<View style={[styles.actions, !isCentred && styles.bottomAligned]}>{action}{secondaryAction}</View>)}
       </Screen>
     </View>
   );
@@ -74,7 +71,7 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
   centred: { justifyContent: 'center', paddingBottom: spacing.xxl },
   titles: { gap: spacing.xs },
-  actions: { gap: spacing.sm },
+  actions: { gap: spacing.sm, paddingTop: spacing.xs },
   footer: { paddingHorizontal: spacing.sm },
-  inlineActions: { marginTop: spacing.sm },
+  bottomAligned: { marginTop: 'auto' },
 });

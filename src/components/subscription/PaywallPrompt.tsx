@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
-import { describeAccess } from '@/domain/subscription';
+import { describeEndedAccess } from '@/domain/subscription';
 import { useTeacher } from '@/hooks/useTeacher';
 
 interface PaywallPromptProps {
@@ -19,10 +19,10 @@ export function PaywallPrompt({
   compact,
 }: PaywallPromptProps): ReactNode {
   const navigation = useNavigation();
-  const { emphasis } = describeAccess(useTeacher().entitlement, 0);
+  const title = describeEndedAccess(useTeacher().entitlement);
 
   return (
-    <EmptyState illustration="subscription" title={emphasis} message={message} compact={compact}>
+    <EmptyState illustration="subscription" title={title} message={message} compact={compact}>
       <Button label="See plans" onPress={() => navigation.navigate('Paywall')} />
     </EmptyState>
   );

@@ -16,6 +16,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { DISPLAY_NAME_SCHEMA, EMAIL_SCHEMA, NEW_PASSWORD_SCHEMA } from '@/domain/credentials';
 import { TRIAL_LENGTH_DAYS } from '@/domain/subscription';
 import { useApiClient } from '@/hooks/useApiClient';
+import { useHasRoomForPicture } from '@/hooks/useHasRoomForPicture';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import { useSession } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/routes';
@@ -26,6 +27,7 @@ const SCHEMA = object({ displayName: DISPLAY_NAME_SCHEMA, email: EMAIL_SCHEMA, p
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactNode {
   const apiClient = useApiClient();
   const { signIn } = useSession();
+  const hasRoomForPicture = useHasRoomForPicture();
   const emailRef = useRef<TextInput>(null);
   const passwordRef = useRef<TextInput>(null);
   const form = useRequestForm({
@@ -39,8 +41,8 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactNode {
     <FormikProvider value={form}>
       <AuthLayout
         title="Create your account"
-        message={`Everything is free for ${TRIAL_LENGTH_DAYS} days, with no card needed.`}
-        picture={<Brand />}
+        message={`Free for ${TRIAL_LENGTH_DAYS} days. No card needed.`}
+        picture={hasRoomForPicture && <Brand />}
         action={<SubmitButton label="Create account" />}
         secondaryAction={
           <LinkPrompt

@@ -3,21 +3,18 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Brand } from '@/components/account/Brand';
 import { Illustration } from '@/components/common/Illustration';
-import { useDesignTokens } from '@/context/AppearanceContext';
+import { useHasRoomForPicture } from '@/hooks/useHasRoomForPicture';
 import { radius } from '@/theme/radius';
 import { CONTENT_WIDTHS, spacing } from '@/theme/spacing';
 
-/** In a shorter window, the scene would push the fields out of sight. */
-const SCENE_MIN_WINDOW_HEIGHT = 730;
-
 export function WelcomePicture(): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const { textScale } = useDesignTokens();
+  const { width } = useWindowDimensions();
+  const hasRoomForPicture = useHasRoomForPicture();
 
   return (
     <View style={styles.picture}>
       <Brand />
-      {height >= SCENE_MIN_WINDOW_HEIGHT * Math.sqrt(textScale) && (
+      {hasRoomForPicture && (
         <View style={width > CONTENT_WIDTHS.narrow ? styles.insetScene : styles.fullWidthScene}>
           <Illustration name="welcome" width="100%" />
         </View>

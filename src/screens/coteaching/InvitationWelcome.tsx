@@ -13,8 +13,9 @@ export function InvitationWelcome(): ReactNode {
 
   return (
     <AuthLayout
-      title="You’re invited to co-teach"
-      message={`Sign in or create an account to join the class. Each teacher has their own subscription, and the first ${TRIAL_LENGTH_DAYS} days are free.`}
+      title="You’re invited"
+      message={`Sign in or create an account to co-teach a colleague’s class. Each teacher has their own subscription, and the first ${TRIAL_LENGTH_DAYS} days are free.`}
+      header={null}
       picture={
         <>
           <Brand />

@@ -42,7 +42,10 @@ export function DeleteAccountScreen(): ReactNode {
       <Screen
         width="narrow"
         header={<ScreenHeader title="Delete account" />}
-        footer={<SubmitButton label="Delete my account for good" variant="danger" />}
+        footer={<>
+        {/* The return key does not submit: deleting takes a deliberate press of the button. */}
+        <PasswordField detail="To confirm it’s you" enterKeyHint="done" />
+<SubmitButton label="Delete my account" variant="danger" /></>}
       >
         <Banner
           tone="error"
@@ -60,8 +63,6 @@ export function DeleteAccountScreen(): ReactNode {
             message="Deleting your account doesn’t stop the payments."
           />
         )}
-        {/* The return key does not submit: deleting takes a deliberate press of the button. */}
-        <PasswordField detail="To confirm it’s you" enterKeyHint="done" />
       </Screen>
     </FormikProvider>
   );

@@ -43,7 +43,7 @@ export function TimeZoneScreen({ navigation }: ScreenProps<'TimeZone'>): ReactNo
         onChangeText={setQuery}
       />
       <AppText variant="caption" color="textSecondary">
-        Attendance clears at midnight here, and weeks start on Monday.
+        Attendance clears at midnight in this time zone.
       </AppText>
       {options.length === 0 ? (
         <EmptyState compact illustration="emptyHistory" title="No match" message="Try your country, or its capital." />

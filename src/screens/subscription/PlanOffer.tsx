@@ -46,12 +46,12 @@ export function PlanOffer({ isPurchasing, hasFailed, onPurchase }: PlanOfferProp
         checkout ? (
           <View>
             <View style={styles.stack}>
-              {isOffline && <Banner tone="warning" icon="cloud-offline-outline" title="Go online to subscribe" />}
-              {hasFailed && !isOffline && (
+              {hasFailed && (
                 <Banner tone="error" icon="alert-circle-outline" title="That didn’t go through. Please try again." />
               )}
               <Button
-                label={`Subscribe for ${getPlanPrice(checkout, selectedPlan)} ${PLAN_PERIODS[selectedPlan]}`}
+                label={isOffline ? 'Go online to subscribe' : `Subscribe for ${getPlanPrice(checkout, selectedPlan)} ${PLAN_PERIODS[selectedPlan]}`}
+icon={isOffline ? 'cloud-offline-outline' : undefined}
                 disabled={isOffline}
                 loading={isPurchasing}
                 onPress={() => onPurchase(selectedPlan)}
