@@ -9,4 +9,3 @@ export async function putEntitlement(apiClient: AxiosInstance, email: string, en
   const headers = { Authorization: `Bearer ${DEV_BILLING_SECRET}` };
   await apiClient.put('/billing/entitlement', { email, entitlement }, { headers });
 }
-

@@ -24,9 +24,12 @@ test('the link in the reset mail sets a new password', async ({ page, teacher, w
   await expect(otherDevice).toHaveURL('/classes');
 });
 
-test('an expired session recovers with a typed reset code and keeps its queue', async (
-  { page, teacher, server, waitForMail },
-) => {
+test('an expired session recovers with a typed reset code and keeps its queue', async ({
+  page,
+  teacher,
+  server,
+  waitForMail,
+}) => {
   await openSignedIn(page, teacher, '/settings/profile');
   await getField(page, 'Your name').fill('Mrs Hartley');
   await server.query('DELETE FROM sessions WHERE teacher_id = $1', [teacher.id]);

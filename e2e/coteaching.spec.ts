@@ -3,9 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { getField, getMailCode, getMailLink, pressButton, submitSignIn } from './support/account';
 import { createClassroom, expect, openSignedIn, shareClassroom, test } from './support/fixtures';
 
-test('acceptance check 8: an invited teacher sees the class, and its students in All classrooms', async (
-  { page, teacher, createTeacher, openDevice, waitForMail },
-) => {
+test('acceptance check 8: an invited teacher sees the class, and its students in All classrooms', async ({
+  page,
+  teacher,
+  createTeacher,
+  openDevice,
+  waitForMail,
+}) => {
   const classroom = await createClassroom(teacher);
   const colleague = await createTeacher({ displayName: 'Mr Okafor' });
   await openSignedIn(page, teacher, `/settings/co-teachers?classId=${classroom.id}`);
@@ -42,9 +46,13 @@ test('an invitation link survives sign-up', async ({ page, teacher, waitForMail 
   await expect(page).toHaveURL(`/classes/${classroom.id}`);
 });
 
-test('a cancelled invitation’s code says that it was cancelled', async (
-  { page, teacher, createTeacher, openDevice, waitForMail },
-) => {
+test('a cancelled invitation’s code says that it was cancelled', async ({
+  page,
+  teacher,
+  createTeacher,
+  openDevice,
+  waitForMail,
+}) => {
   const classroom = await createClassroom(teacher);
   const colleague = await createTeacher();
   await teacher.apiClient.post('/invitations', { classId: classroom.id, email: colleague.email });

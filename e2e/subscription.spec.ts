@@ -2,9 +2,11 @@ import { putEntitlement } from '../dev/putEntitlement';
 import { endTrial, pressButton } from './support/account';
 import { createClassroom, expect, openSignedIn, test } from './support/fixtures';
 
-test('acceptance check 11: after the trial, a student opens the paywall and Stats stay viewable', async (
-  { page, teacher, server },
-) => {
+test('acceptance check 11: after the trial, a student opens the paywall and Stats stay viewable', async ({
+  page,
+  teacher,
+  server,
+}) => {
   const classroom = await createClassroom(teacher);
   await openSignedIn(page, teacher, `/classes/${classroom.id}`);
   await pressButton(page, 'Ana, 0 points');

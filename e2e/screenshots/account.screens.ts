@@ -65,9 +65,13 @@ test('Settings and its screens', async ({ page, teacher, createTeacher, captureS
   await captureScreen('time-zone-empty', ['phone']);
 });
 
-test('unsynced changes at sign-out and after the session expires', async (
-  { page, context, teacher, server, captureScreen },
-) => {
+test('unsynced changes at sign-out and after the session expires', async ({
+  page,
+  context,
+  teacher,
+  server,
+  captureScreen,
+}) => {
   await context.route('**/ops', (route) => route.abort());
   await openSignedIn(page, teacher, '/settings/profile');
   await getField(page, 'Your name').fill('Mrs Hartley');

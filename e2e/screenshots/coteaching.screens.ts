@@ -18,7 +18,9 @@ test('the owner’s screens', async ({ page, context, teacher, createTeacher, se
   await expect(page.getByText('p.shah@school.example')).toBeVisible();
   await captureScreen('coteachers');
 
-  await server.query(`UPDATE invitations SET expires_at = now() - interval '1 day' WHERE class_id = $1`, [classroom.id]);
+  await server.query(`UPDATE invitations SET expires_at = now() - interval '1 day' WHERE class_id = $1`, [
+    classroom.id,
+  ]);
   await context.route('**/invitations', async (route) => {
     if (route.request().method() !== 'POST') return route.continue();
     const response = await route.fetch();

@@ -60,7 +60,12 @@ export function AuthLayout({
           {message && <AppText color="textSecondary">{message}</AppText>}
         </View>
         {children}
-        {!isActionPinned && (<View style={[styles.actions, !isCentred && styles.bottomAligned]}>{action}{secondaryAction}</View>)}
+        {!isActionPinned && (
+          <View style={[styles.actions, !isCentred && styles.bottomAligned]}>
+            {action}
+            {secondaryAction}
+          </View>
+        )}
       </Screen>
     </View>
   );

@@ -50,9 +50,11 @@ export function TrialBanner({ attached, compact }: TrialBannerProps): ReactNode 
         </AppText>
         {remainder}
       </AppText>
-{!compact && (<AppText bold color="onPointsContainer" style={styles.link}>
-        See plans
-      </AppText>)}
+      {!compact && (
+        <AppText bold color="onPointsContainer" style={styles.link}>
+          See plans
+        </AppText>
+      )}
     </Touchable>
   );
 }

@@ -65,7 +65,11 @@ test('a link that arrives while the app is open survives sign-up', async () => {
   await receiveLink(`tallywood://invite/${CODE}`);
   await pressButton(user, 'Create an account');
 
-  await submitForm(user, { ...CREDENTIALS, 'Your name': 'Mr Okafor', Email: 'okafor@school.example' }, 'Create account');
+  await submitForm(
+    user,
+    { ...CREDENTIALS, 'Your name': 'Mr Okafor', Email: 'okafor@school.example' },
+    'Create account',
+  );
 
   expect(await findCodeField()).toHaveDisplayValue(CODE);
 });

@@ -60,7 +60,7 @@ export function InvitationsSection({ classroom }: { classroom: Classroom }): Rea
       {invitations.length > 0 && (
         <Section title="Invitations">
           {/* Newest first, so that one just sent appears directly under the form. */}
-{[...invitations].reverse().map((invitation) => (
+          {[...invitations].reverse().map((invitation) => (
             <InvitationCard
               key={invitation.id}
               invitation={invitation}

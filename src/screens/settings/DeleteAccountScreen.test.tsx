@@ -9,7 +9,10 @@ const path = '/settings/delete-account';
 const colleague = buildMember({ teacherId: 'okafor', displayName: 'Mr Okafor' });
 
 test('an owned class is named with the co-teachers who lose it', async () => {
-  await renderApp({ path, classrooms: [buildClassroom({ members: [buildMember(), { ...colleague, role: 'coteacher' }] })] });
+  await renderApp({
+    path,
+    classrooms: [buildClassroom({ members: [buildMember(), { ...colleague, role: 'coteacher' }] })],
+  });
 
   expect(await screen.findByText('Mr Okafor will lose it too')).toBeOnTheScreen();
 });

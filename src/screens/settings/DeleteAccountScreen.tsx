@@ -42,10 +42,13 @@ export function DeleteAccountScreen(): ReactNode {
       <Screen
         width="narrow"
         header={<ScreenHeader title="Delete account" />}
-        footer={<>
-        {/* The return key does not submit: deleting takes a deliberate press of the button. */}
-        <PasswordField detail="To confirm it’s you" enterKeyHint="done" />
-<SubmitButton label="Delete my account" variant="danger" /></>}
+        footer={
+          <>
+            {/* The return key does not submit: deleting takes a deliberate press of the button. */}
+            <PasswordField detail="To confirm it’s you" enterKeyHint="done" />
+            <SubmitButton label="Delete my account" variant="danger" />
+          </>
+        }
       >
         <Banner
           tone="error"

@@ -6,7 +6,10 @@ import { buildTeacher } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
 
 test('the trial shows its days left', async () => {
-  await renderApp({ path: '/settings', teacher: buildTeacher({ trialEndsAt: addHours(new Date(), 60).toISOString() }) });
+  await renderApp({
+    path: '/settings',
+    teacher: buildTeacher({ trialEndsAt: addHours(new Date(), 60).toISOString() }),
+  });
 
   expect(await screen.findByRole('button', { name: '3 days left in your trial, See plans' })).toBeOnTheScreen();
 });
@@ -35,7 +38,9 @@ test('a choice is saved for its event only', async () => {
   await pressButton(user, 'Done');
 
   expect(screen.getByRole('button', { name: 'Points given, None' })).toBeOnTheScreen();
-  await waitFor(() => expect(server.operations).toEqual([expect.objectContaining({ soundPrefs: { pointsGiven: 'none' } })]));
+  await waitFor(() =>
+    expect(server.operations).toEqual([expect.objectContaining({ soundPrefs: { pointsGiven: 'none' } })]),
+  );
 });
 
 test('a confirmed sign-out leads to Sign in', async () => {

@@ -50,8 +50,12 @@ export function PlanOffer({ isPurchasing, hasFailed, onPurchase }: PlanOfferProp
                 <Banner tone="error" icon="alert-circle-outline" title="That didn’t go through. Please try again." />
               )}
               <Button
-                label={isOffline ? 'Go online to subscribe' : `Subscribe for ${getPlanPrice(checkout, selectedPlan)} ${PLAN_PERIODS[selectedPlan]}`}
-icon={isOffline ? 'cloud-offline-outline' : undefined}
+                label={
+                  isOffline
+                    ? 'Go online to subscribe'
+                    : `Subscribe for ${getPlanPrice(checkout, selectedPlan)} ${PLAN_PERIODS[selectedPlan]}`
+                }
+                icon={isOffline ? 'cloud-offline-outline' : undefined}
                 disabled={isOffline}
                 loading={isPurchasing}
                 onPress={() => onPurchase(selectedPlan)}
