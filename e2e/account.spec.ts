@@ -42,7 +42,7 @@ test('an expired session recovers with a typed reset code and keeps its queue', 
   await getField(page, 'New password').fill(NEW_PASSWORD);
   await pressButton(page, 'Save new password');
 
-  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  await expect(page).toHaveURL('/classes');
   expect(await server.query('SELECT display_name FROM teachers WHERE id = $1', [teacher.id])).toEqual([
     { display_name: 'Mrs Hartley' },
   ]);

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { ReceivedMail } from '../../dev/mail/smtpSink';
+import { getButton } from './board';
 import type { TestServer } from './testServer';
 
 export function getMailLink(mail: ReceivedMail) {
@@ -17,7 +18,7 @@ export function getField(page: Page, name: string) {
 }
 
 export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
+  return getButton(page, name).click();
 }
 
 export async function submitSignIn(page: Page, { email, password }: { email: string; password: string }) {
