@@ -73,3 +73,13 @@ test('another teacher’s link does not replace the session', async () => {
   await screen.findByRole('tab', { name: 'Classes' });
   expect(server.requests.map(({ route }) => route)).not.toContain('POST /auth/login');
 });
+
+test('a link that was waiting for sign-in opens after the reset', async () => {
+  const { user } = await renderApp({ path: '/settings/appearance', isSignedIn: false, configureServer });
+  await submitForm(user, { Email: EMAIL }, 'Forgotten password?');
+  await pressButton(user, 'Email me a code');
+
+  await submitForm(user, { Code: CODE, 'New password': NEW_PASSWORD }, 'Save new password');
+
+  expect(await screen.findByRole('heading', { name: 'Appearance' })).toBeOnTheScreen();
+});

@@ -6,11 +6,12 @@ import { useShowToast } from '@/context/ToastContext';
 import { useApiClient } from '@/hooks/useApiClient';
 import { useSignIn } from '@/hooks/useSignIn';
 import { useTeacherState } from '@/hooks/useTeacherState';
+import type { ScreenProps } from '@/navigation/routes';
 
-/** Returns a function that saves a new password, signs in with it and leaves the screen. */
+/** Returns a function that saves a new password, leaves the screen and signs in with it. */
 export function useResetPassword(): (request: LoginRequest & { code: string }) => Promise<void> {
   const apiClient = useApiClient();
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<'ResetPassword'>['navigation']>();
   const showToast = useShowToast();
   const signIn = useSignIn();
   const currentEmail = useTeacherState((state) => state.data.teacher.email);
@@ -19,18 +20,13 @@ export function useResetPassword(): (request: LoginRequest & { code: string }) =
     await resetPassword(apiClient, { email, code, password });
     showToast('Password changed');
 
-    // The code is spent, so a failed sign-in must not lead back to this form.
-    if (!currentEmail) {
-      await signIn({ email, password }).catch((error: unknown) => {
-        rethrowUnlessRequestError(error);
-        navigation.navigate('SignIn', { email }, { pop: true });
-      });
-      return;
-    }
-    // Another teacher's link never replaces the session on this device.
-    if (currentEmail.toLowerCase() === email.toLowerCase()) {
+    // A link that was waiting for sign-in is restored only from a stack without this screen.
+    if (currentEmail) navigation.goBack();
+    else navigation.popTo('SignIn', { email });
+
+    // Another teacher's link never replaces the session. After a failure, the usual sign-in form takes over.
+    if (!currentEmail || currentEmail.toLowerCase() === email.toLowerCase()) {
       await signIn({ email, password }).catch(rethrowUnlessRequestError);
     }
-    navigation.goBack();
   };
 }
