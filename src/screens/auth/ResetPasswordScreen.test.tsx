@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
 
 import { ApiError } from '../../../dev/inMemoryServer/http';
 import type { InMemoryServer } from '../../../dev/inMemoryServer/InMemoryServer';
@@ -75,11 +76,16 @@ test('another teacher’s link does not replace the session', async () => {
 });
 
 test('a link that was waiting for sign-in opens after the reset', async () => {
-  const { user } = await renderApp({ path: '/settings/appearance', isSignedIn: false, configureServer });
+  const { user, server } = await renderApp({ path: '/settings/appearance', isSignedIn: false, configureServer });
+  // A real response arrives after React has rendered, and the in-memory one would not.
+  let sendToken = noop;
+  const tokenPromise = new Promise((resolve) => (sendToken = () => resolve({ token: server.createToken(TEACHER_ID) })));
+  server.addRoute('POST /auth/login', () => tokenPromise);
   await submitForm(user, { Email: EMAIL }, 'Forgotten password?');
   await pressButton(user, 'Email me a code');
 
   await submitForm(user, { Code: CODE, 'New password': NEW_PASSWORD }, 'Save new password');
+  await act(async () => sendToken());
 
   expect(await screen.findByRole('heading', { name: 'Appearance' })).toBeOnTheScreen();
 });

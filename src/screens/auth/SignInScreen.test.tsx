@@ -52,3 +52,12 @@ test('the picture gives way to the keyboard, and the button stays', async () => 
   expect(screen.queryByText('Notice the good in every child')).toBeNull();
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
+
+test('a link that needs a session opens after sign-in, with a way back', async () => {
+  const { user, teacher } = await renderApp({ path: '/settings/appearance', isSignedIn: false });
+
+  await submitForm(user, { Email: teacher.email, Password: DEFAULT_PASSWORD }, 'Sign in');
+
+  expect(await screen.findByRole('heading', { name: 'Appearance' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+});

@@ -12,7 +12,7 @@ import { updateAppearance, useAppearanceStore } from '@/store/appearanceStore';
 import { AppearancePreview } from './AppearancePreview';
 
 const THEME_OPTIONS = [
-  { value: 'system', label: 'Match device' },
+  { value: 'system', label: 'System' },
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
 ] as const;
