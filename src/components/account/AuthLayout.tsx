@@ -54,7 +54,7 @@ export function AuthLayout({
       >
         {!hasBrandPanel && !isKeyboardVisible && picture}
         <View style={styles.titles}>
-          <AppText role="heading" variant="headline">
+          <AppText role="heading" aria-level={1} variant="headline">
             {title}
           </AppText>
           {message && <AppText color="textSecondary">{message}</AppText>}

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { DARK_COLORS } from '@/theme/colors';
 
@@ -21,9 +21,9 @@ test.each([
   ['Reduced motion', 'reducedMotion'],
   ['Calm mode', 'reducedStimulation'],
 ])('%s is stored on the device as %s', async (name, key) => {
-  await renderApp({ path });
+  const { user } = await renderApp({ path });
 
-  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', true);
+  await user.press(await screen.findByText(name));
 
   expect(JSON.parse((await AsyncStorage.getItem('appearance'))!).state[key]).toBe(true);
 });

@@ -17,6 +17,18 @@ const THEME_OPTIONS = [
   { value: 'dark', label: 'Dark' },
 ] as const;
 
+const SWITCHES = [
+  { key: 'highContrast', icon: 'contrast-outline', title: 'High contrast', subtitle: 'Stronger text and borders' },
+  { key: 'largerText', icon: 'text-outline', title: 'Larger text', subtitle: 'On top of your device’s text size' },
+  { key: 'reducedMotion', icon: 'pause-circle-outline', title: 'Reduced motion', subtitle: 'Fewer animations' },
+  {
+    key: 'reducedStimulation',
+    icon: 'leaf-outline',
+    title: 'Calm mode',
+    subtitle: 'Muted colours, no confetti and no award sounds',
+  },
+] as const;
+
 export function AppearanceScreen(): ReactNode {
   const preferences = useAppearanceStore();
 
@@ -33,34 +45,14 @@ export function AppearanceScreen(): ReactNode {
       </Section>
       <Section title="Comfort">
         <ListGroup>
-          <SwitchRow
-            icon="contrast-outline"
-            title="High contrast"
-            subtitle="Stronger text and borders"
-            value={preferences.highContrast}
-            onChange={(highContrast) => updateAppearance({ highContrast })}
-          />
-          <SwitchRow
-            icon="text-outline"
-            title="Larger text"
-            subtitle="On top of your device’s text size"
-            value={preferences.largerText}
-            onChange={(largerText) => updateAppearance({ largerText })}
-          />
-          <SwitchRow
-            icon="pause-circle-outline"
-            title="Reduced motion"
-            subtitle="Fewer animations"
-            value={preferences.reducedMotion}
-            onChange={(reducedMotion) => updateAppearance({ reducedMotion })}
-          />
-          <SwitchRow
-            icon="leaf-outline"
-            title="Calm mode"
-            subtitle="Muted colours, no confetti and no award sounds"
-            value={preferences.reducedStimulation}
-            onChange={(reducedStimulation) => updateAppearance({ reducedStimulation })}
-          />
+          {SWITCHES.map(({ key, ...rowProps }) => (
+            <SwitchRow
+              key={key}
+              {...rowProps}
+              value={preferences[key]}
+              onChange={(value) => updateAppearance({ [key]: value })}
+            />
+          ))}
         </ListGroup>
       </Section>
       <AppText variant="caption" color="textSecondary" align="center">

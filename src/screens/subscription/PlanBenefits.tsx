@@ -25,7 +25,7 @@ export function PlanBenefits(): ReactNode {
         {hasRoomForPicture && (
           <Illustration name="subscription" width={height * PICTURE_WIDTH_PER_WINDOW_HEIGHT} style={styles.picture} />
         )}
-        <AppText role="heading" variant="headline" align="center">
+        <AppText role="heading" aria-level={1} variant="headline" align="center">
           {hasAccess ? 'Keep the good growing' : describeEndedAccess(entitlement)}
         </AppText>
         <AppText color="textSecondary" align="center">
