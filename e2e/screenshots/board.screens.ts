@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { buildKindnessAward, getButton, getTile, pickBehaviour } from '../support/board';
 import { test } from '../support/captureScreen';
 import { createClassroom, expect, openSignedIn } from '../support/fixtures';
+import { LONG_CLASS_NAME } from '../support/longNames';
 
 const LONG_NICKNAMES = [
   'Alexandria-Josephine',
@@ -32,7 +33,7 @@ async function awardWithPausedEffect(page: Page, award: () => Promise<void>) {
 test('the board and its modes', async ({ page, context, teacher, demo, captureScreen }) => {
   await openSignedIn(page, teacher, `/classes/${demo.class4B.id}`);
   await expect(getTile(page, 'Ana')).toBeVisible();
-  await captureScreen('board', ['phone', 'dark', 'small', 'tablet', 'desktop', 'landscape']);
+  await captureScreen('board', ['phone', 'dark', 'small', 'tablet', 'desktop', 'landscape', 'projector']);
 
   await page.getByRole('radio', { name: 'Oak' }).click();
   await captureScreen('board-group', ['phone', 'dark', 'small', 'desktop']);
@@ -113,7 +114,7 @@ test('a class without students', async ({ page, teacher, captureScreen }) => {
 
 test('60 students, the longest names and four-digit totals', async ({ page, teacher, server, captureScreen }) => {
   const nicknames = [...LONG_NICKNAMES, ...range(53).map((index) => `Zed ${index + 1}`)];
-  const classroom = await createClassroom(teacher, { name: 'Year 4 Mathematics and Science Set Three', nicknames });
+  const classroom = await createClassroom(teacher, { name: LONG_CLASS_NAME, nicknames });
   await server.query('UPDATE students SET earned_points = 1284 WHERE id = ANY($1)', [
     classroom.students.slice(0, LONG_NICKNAMES.length).map(({ id }) => id),
   ]);

@@ -2,24 +2,22 @@ import type { ReactNode } from 'react';
 
 import { AvatarStack } from '@/components/common/AvatarStack';
 import { Banner } from '@/components/common/Banner';
-import { Sheet } from '@/components/common/Sheet';
 import { formatRecipients, getIndividualRecipient, type AwardRecipients } from '@/domain/awards';
 import { formatCount } from '@/domain/formatCount';
 import { getDeficit } from '@/domain/points';
 
 import { AwardSheetHeader } from './AwardSheetHeader';
-import { BehaviourPicker, type BehaviourPickerProps } from './BehaviourPicker';
+import { BehaviourSheet, type BehaviourSheetProps } from './BehaviourSheet';
 
-interface AwardSheetProps extends Pick<BehaviourPickerProps, 'classroom' | 'onPick' | 'onClose'> {
+interface AwardSheetProps extends Pick<BehaviourSheetProps, 'classroom' | 'onPick' | 'onClose' | 'footer'> {
   recipients: AwardRecipients;
   /** The absent students that `recipients` leaves out. */
   absentCount?: number;
-  footer?: ReactNode;
 }
 
 /** Asks which behaviour to award to `recipients`. Pass the answer to `awardPoints` from `useAwardPoints`. */
-export function AwardSheet({ recipients, absentCount = 0, footer, ...pickerProps }: AwardSheetProps): ReactNode {
-  const { classroom, onClose } = pickerProps;
+export function AwardSheet({ recipients, absentCount = 0, ...sheetProps }: AwardSheetProps): ReactNode {
+  const { classroom } = sheetProps;
   const { students } = recipients;
   const student = classroom.students.find(({ id }) => id === getIndividualRecipient(recipients)?.id);
   const group = classroom.groups.find(({ id }) => id === student?.groupId);
@@ -27,12 +25,11 @@ export function AwardSheet({ recipients, absentCount = 0, footer, ...pickerProps
   const recipientText = `Points for ${students.length > 1 ? 'each of ' : ''}${formatCount(students.length, 'student')}`;
 
   return (
-    <Sheet
+    <BehaviourSheet
+      {...sheetProps}
       title={formatRecipients(recipients)}
       subtitle={absentCount > 0 ? `${recipientText} · ${absentCount} away` : recipientText}
       header={student && <AwardSheetHeader student={student} group={group} />}
-      footer={footer}
-      onClose={onClose}
     >
       {!student && <AvatarStack showRemainder students={students} maxCount={7} ringColor="background" />}
       {deficit > 0 && (
@@ -43,7 +40,6 @@ export function AwardSheet({ recipients, absentCount = 0, footer, ...pickerProps
           message="An award was taken back after it was spent."
         />
       )}
-      <BehaviourPicker {...pickerProps} />
-    </Sheet>
+    </BehaviourSheet>
   );
 }

@@ -8,6 +8,7 @@ import { Touchable, type TouchableProps } from '@/components/common/Touchable';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import { formatCount } from '@/domain/formatCount';
 import { getBalance } from '@/domain/points';
+import { FITTED_LINE_HEIGHT } from '@/domain/textFit';
 import type { GroupColour, Student } from '@/domain/types';
 import type { ColorName } from '@/theme/colors';
 import { radius } from '@/theme/radius';
@@ -80,7 +81,7 @@ export function StudentTile(props: StudentTileProps): ReactNode {
           color={absent ? 'textSecondary' : 'text'}
           fontSize={fontSize}
           numberOfLines={2}
-          style={{ lineHeight: Math.ceil(fontSize * 1.12) }}
+          style={{ lineHeight: fontSize * FITTED_LINE_HEIGHT }}
         >
           {student.nickname}
         </AppText>
@@ -89,7 +90,13 @@ export function StudentTile(props: StudentTileProps): ReactNode {
         <TileBadge content={badgeContent} balance={getBalance(student)} layout={layout} ringColor={fill} />
       )}
       {groupColour && (
-        <View style={[styles.dot, { backgroundColor: absent ? colors.outline : accents[groupColour].dot }]} />
+        <View
+          style={[
+            styles.dot,
+            { top: topPadding, left: topPadding },
+            { backgroundColor: absent ? colors.outline : accents[groupColour].dot },
+          ]}
+        />
       )}
       {(selected || highlighted) && <View style={[styles.outline, { borderColor: colors[border] }]} />}
       {selected !== undefined && (
@@ -106,7 +113,7 @@ const styles = StyleSheet.create({
   tile: { alignItems: 'center', borderRadius: radius.lg },
   absent: { borderStyle: 'dashed' },
   nickname: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: 2, paddingBottom: 1 },
-  dot: { position: 'absolute', top: 7, left: 7, width: 10, height: 10, borderRadius: radius.pill },
+  dot: { position: 'absolute', width: 10, height: 10, borderRadius: radius.pill },
   outline: { position: 'absolute', inset: -1, borderWidth: 2, borderRadius: radius.lg },
   checked: { position: 'absolute', top: -3, right: -3 },
   unchecked: { position: 'absolute', top: 5, right: 5 },

@@ -7,11 +7,12 @@ import { useDesignTokens } from '@/context/AppearanceContext';
 import type { ColorName } from '@/theme/colors';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
-import { TILE_SIZES } from '@/theme/tiles';
+import { ABSENT_BADGE_FONT_SIZE, TILE_SIZES } from '@/theme/tiles';
 
 import type { TileLayout } from './tileLayout';
 
 const RING_WIDTH = 2;
+const HEIGHT_TO_FONT_SIZE_RATIO = 1.5;
 const FILLS = { balance: 'points', present: 'primary', absent: 'surfaceMuted' } as const;
 
 interface TileBadgeProps {
@@ -25,9 +26,11 @@ interface TileBadgeProps {
 /** The pill at the bottom of a tile's avatar. It grows leftwards. */
 export function TileBadge({ content, balance, layout, ringColor }: TileBadgeProps): ReactNode {
   const { colors } = useDesignTokens();
-  const { avatarSize, topPadding, badgeHeight, badgeFontSize } = TILE_SIZES[layout.size];
-  const height = badgeHeight * layout.textScale + 2 * RING_WIDTH;
-  const right = Math.max(2, (layout.width - avatarSize) / 2 - 13 * layout.textScale ** 2);
+  const { avatarSize, topPadding, badgeFontSize } = TILE_SIZES[layout.size];
+  const height = Math.round(badgeFontSize * HEIGHT_TO_FONT_SIZE_RATIO * layout.textScale) + 2 * RING_WIDTH;
+  // Larger text moves the badge outwards, so that it does not cover the creature's face.
+  const overhang = badgeFontSize * layout.textScale ** 2;
+  const right = Math.max(RING_WIDTH, (layout.width - avatarSize) / 2 - overhang);
 
   return (
     <View
@@ -46,7 +49,7 @@ export function TileBadge({ content, balance, layout, ringColor }: TileBadgeProp
         </AppText>
       )}
       {content === 'absent' && (
-        <AppText bold color="textSecondary" fontSize={TILE_SIZES.regular.badgeFontSize * layout.textScale}>
+        <AppText bold color="textSecondary" fontSize={ABSENT_BADGE_FONT_SIZE * layout.textScale}>
           Away
         </AppText>
       )}

@@ -1,11 +1,12 @@
-import { sumBy } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 
-import { NICKNAME_FONT_SIZES, TILE_GAP, TILE_SIZES, type TileSize } from '@/theme/tiles';
+import { estimateTextWidth, fitText, FITTED_LINE_HEIGHT } from '@/domain/textFit';
+import { MIN_NICKNAME_FONT_SIZE, TILE_GAP, TILE_SIZES, type TileSize } from '@/theme/tiles';
 
 const MAX_TEXT_SCALE = 2;
 const BORDER_HEIGHT = 2;
-const NICKNAME_PADDING = 8;
-/** Two lines hold less than twice one line, because they break between words. */
+const NICKNAME_PADDING = 6;
+/** Two lines hold less than twice one line, because a line ends before the character that does not fit. */
 const TWO_LINE_CAPACITY = 1.85;
 
 export interface TileLayout {
@@ -27,20 +28,12 @@ export function getTileLayout(availableWidth: number, size: TileSize, requestedT
   return { size, columnCount, width, height, textScale };
 }
 
-function estimateCharacterWidthInEm(character: string): number {
-  if (/[mwMW\u2E80-\u{10FFFF}]/u.test(character)) return 0.95;
-  if (/[fijlrt'’. -]/.test(character)) return 0.35;
-  return /[A-Z]/.test(character) ? 0.68 : 0.58;
-}
-
-/** Chooses the font size from an estimate of the width: measuring 60 nicknames would take a second layout pass. */
-export function getNicknameFontSize(nickname: string, { width, textScale }: TileLayout): number {
-  const { regular, small, smallest } = NICKNAME_FONT_SIZES;
-  const singleLineFontSize = (width - NICKNAME_PADDING) / textScale / sumBy([...nickname], estimateCharacterWidthInEm);
-  if (singleLineFontSize >= regular) return regular * textScale;
-  const canBreak = /[ -]/.test(nickname);
-  if (singleLineFontSize >= small || (!canBreak && singleLineFontSize >= smallest)) {
-    return Math.min(small, Math.floor(singleLineFontSize)) * textScale;
-  }
-  return (singleLineFontSize * TWO_LINE_CAPACITY >= small ? small : smallest) * textScale;
+/** Fits `nickname` to its tile from an estimate of its width: measuring 60 nicknames would take a second layout pass. */
+export function getNicknameFontSize(nickname: string, { size, width, textScale }: TileLayout): number {
+  const { nameHeight, nameFontSize } = TILE_SIZES[size];
+  const box = { width: (width - NICKNAME_PADDING) / textScale, height: nameHeight - NICKNAME_PADDING / 2 };
+  const { fontSize } = fitText(nickname, box, nameFontSize);
+  if (fontSize >= MIN_NICKNAME_FONT_SIZE) return fontSize * textScale;
+  const brokenFontSize = (box.width * TWO_LINE_CAPACITY) / estimateTextWidth(nickname);
+  return clamp(brokenFontSize, MIN_NICKNAME_FONT_SIZE, box.height / (2 * FITTED_LINE_HEIGHT)) * textScale;
 }

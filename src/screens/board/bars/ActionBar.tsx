@@ -22,8 +22,7 @@ interface ActionBarProps {
   filter: BoardFilter;
 }
 
-function SelectionActions({ board }: ActionBarProps): ReactNode {
-  const { textScale } = useDesignTokens();
+function SelectionActions({ board, layout }: ActionBarProps): ReactNode {
   const students = board.selectedStudents;
 
   return (
@@ -35,7 +34,7 @@ function SelectionActions({ board }: ActionBarProps): ReactNode {
         disabled={students.length === 0}
         onPress={() => board.openModal({ type: 'award', recipients: { students, scope: 'student' } })}
       >
-        {students.length > 0 && textScale <= 1 && (
+        {students.length > 0 && !layout.isNarrow && (
           <AvatarStack students={students} maxCount={2} size={32} ringColor="primary" />
         )}
       </Button>
@@ -67,7 +66,11 @@ function ModeActions(props: ActionBarProps): ReactNode {
   if (!pinnedBehaviour) return <DefaultActions {...props} />;
   return (
     <>
-      <PinnedBehaviourButton behaviour={pinnedBehaviour} onPress={() => openModal({ type: 'pinBehaviour' })} />
+      <PinnedBehaviourButton
+        compact={props.layout.isNarrow}
+        behaviour={pinnedBehaviour}
+        onPress={() => openModal({ type: 'pinBehaviour' })}
+      />
       <Button label="Done" onPress={exitMode} style={styles.done} />
     </>
   );

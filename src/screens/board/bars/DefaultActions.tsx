@@ -16,9 +16,8 @@ import { spacing } from '@/theme/spacing';
 import type { BoardController } from '../useBoardController';
 import type { BoardLayout } from '../useBoardLayout';
 
-/** Column widths at a text scale of 1. */
+/** The column's width at a text scale of 1. */
 const MIN_WIDTH_FOR_ONE_ROW = 320;
-const MIN_WIDTH_FOR_ICON = 355;
 
 interface DefaultActionsProps {
   board: BoardController;
@@ -83,7 +82,7 @@ export function DefaultActions({ board, layout, filter }: DefaultActionsProps): 
         grow
         small={filter.type !== 'all' && !layout.isSpacious}
         label={filter.type === 'all' ? 'Whole class' : filterLabel}
-        icon={filter.type === 'all' && scaledWidth >= MIN_WIDTH_FOR_ICON ? 'people' : undefined}
+        icon={filter.type === 'all' && !layout.isNarrow ? 'people' : undefined}
         disabled={isDisabled}
         onPress={openAwardSheet}
         style={styles.awardButton}

@@ -22,7 +22,8 @@ export function FilterChips({ classroom, layout, filter, offersNotYetAwarded, on
   const today = useToday();
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
+    // A mouse needs the scroll bar to reach the last groups.
+    <ScrollView horizontal showsHorizontalScrollIndicator={layout.isWide} style={styles.scrollView}>
       <View
         role="radiogroup"
         aria-label="Students to show"

@@ -13,11 +13,13 @@ import { spacing } from '@/theme/spacing';
 
 interface PinnedBehaviourButtonProps {
   behaviour: Behaviour;
+  /** Leaves out the points. */
+  compact: boolean;
   onPress: () => void;
 }
 
-export function PinnedBehaviourButton({ behaviour, onPress }: PinnedBehaviourButtonProps): ReactNode {
-  const { accents, textScale } = useDesignTokens();
+export function PinnedBehaviourButton({ behaviour, compact, onPress }: PinnedBehaviourButtonProps): ReactNode {
+  const { accents } = useDesignTokens();
   const icon = getCatalogueIcon(behaviour.icon);
   const { strong, tint } = accents[icon.accent];
 
@@ -38,7 +40,7 @@ export function PinnedBehaviourButton({ behaviour, onPress }: PinnedBehaviourBut
           Tap to change
         </AppText>
       </View>
-      {textScale <= 1 && <Badge large label={`+${behaviour.points}`} />}
+      {!compact && <Badge large label={`+${behaviour.points}`} />}
       <Icon name="chevron-up" size={18} accent={icon.accent} />
     </Touchable>
   );

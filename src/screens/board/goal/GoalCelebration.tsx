@@ -67,8 +67,8 @@ export function GoalCelebration({ classroom }: { classroom: Classroom }): ReactN
           {`${formatCount(goal.targetPoints, 'point')}, earned together`}
         </AppText>
       </KeyframeView>
-      <Confetti y="40%" radius={240} durationMs={1600} delayMs={200} />
-      <Confetti y="46%" radius={300} durationMs={1800} delayMs={1300} />
+      <Confetti y="34%" radius={240} durationMs={1600} delayMs={200} />
+      <Confetti y="28%" radius={300} durationMs={1800} delayMs={1300} />
     </View>
   );
 }

@@ -58,7 +58,8 @@ export function useBoardKeys(board: BoardController, visibleStudents: Student[])
   }
 
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
-    if (event.altKey || event.key === 'Shift' || document.querySelector('[aria-modal="true"]')) return;
+    const isModalOpen = board.modal || document.querySelector('[aria-modal="true"]');
+    if (isModalOpen || event.altKey || event.key === 'Shift') return;
     const runAction = getKeyAction(event);
     // Rendered at once, so that the next key sees this one's result.
     flushSync(() => {

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { AwardSheet } from '@/components/award/AwardSheet';
-import { BehaviourPicker } from '@/components/award/BehaviourPicker';
+import { BehaviourSheet } from '@/components/award/BehaviourSheet';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
-import { Sheet } from '@/components/common/Sheet';
 import { GoalSheet } from '@/components/goal/GoalSheet';
 import { getIndividualRecipient } from '@/domain/awards';
 
@@ -33,18 +32,14 @@ export function BoardModals({ board }: { board: BoardController }): ReactNode {
     }
     case 'pinBehaviour':
       return (
-        <Sheet
+        <BehaviourSheet
+          classroom={classroom}
           title="Quick award"
           subtitle="Pin a behaviour. Each tap on a student then gives it."
+          selectedBehaviourId={board.pinnedBehaviour?.id}
+          onPick={board.pinBehaviour}
           onClose={closeModal}
-        >
-          <BehaviourPicker
-            classroom={classroom}
-            selectedBehaviourId={board.pinnedBehaviour?.id}
-            onPick={board.pinBehaviour}
-            onClose={closeModal}
-          />
-        </Sheet>
+        />
       );
     case 'absentStudent':
       return (

@@ -34,7 +34,7 @@ export function AwardEffect({ effect: { kind, points, x, y } }: { effect: Active
   const { colors } = useDesignTokens();
 
   if (kind === 'tint') return null;
-  if (kind === 'quick') return <Confetti x={x} y={y} radius={92} particleCount={9} />;
+  if (kind === 'quick') return <Confetti x={x} y={y} radius={108} particleCount={9} />;
 
   return (
     <View aria-hidden style={[styles.origin, { left: x, top: y }, kind === 'batch' && styles.large]}>

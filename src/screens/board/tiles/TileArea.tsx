@@ -1,21 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { clamp } from 'es-toolkit';
-import {
-  useDeferredValue,
-  useImperativeHandle,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useDeferredValue, useImperativeHandle, useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useSnackbarHeight } from '@/components/award/SnackbarSurface';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { TileGrid } from '@/components/students/TileGrid';
-import { getTileLayout } from '@/components/students/tileLayout';
 import { MAX_STUDENTS_PER_CLASSROOM } from '@/constants/limits';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import type { BoardFilter } from '@/domain/boardFilter';
@@ -31,6 +22,7 @@ import { AwardEffect, type ActiveEffect } from './AwardEffect';
 import { BoardTiles } from './BoardTiles';
 import { GROUP_PANEL_PADDING, GroupPanel } from './GroupPanel';
 import { useAwardEffects } from './useAwardEffects';
+import { useBoardTileLayout } from './useBoardTileLayout';
 
 export interface TileAreaHandle {
   playAwardEffect: (award: GivenAward) => void;
@@ -47,7 +39,7 @@ interface TileAreaProps {
 /** The scrolling tiles, and over them the award effects, which the scroll view would clip. */
 export function TileArea({ ref, board, layout, filter, students }: TileAreaProps): ReactNode {
   const navigation = useNavigation();
-  const { textScale, reducedMotion, reducedStimulation } = useDesignTokens();
+  const { reducedMotion, reducedStimulation } = useDesignTokens();
   const snackbarHeight = useSnackbarHeight();
   const scrollViewRef = useRef<ScrollView>(null);
   const measurementsRef = useRef({ gridTop: 0, scrollOffset: 0, viewportHeight: 0 });
@@ -57,10 +49,7 @@ export function TileArea({ ref, board, layout, filter, students }: TileAreaProps
 
   const classId = board.classroom.id;
   const gridInset = filter.type === 'group' ? GROUP_PANEL_PADDING : 0;
-  const gridWidth = layout.columnWidth - 2 * gridInset;
-  const tileSize = filter.type === 'group' || layout.isSpacious || layout.isWide ? 'large' : 'regular';
-  // The tiles' memoisation depends on this identity.
-  const tileLayout = useMemo(() => getTileLayout(gridWidth, tileSize, textScale), [gridWidth, tileSize, textScale]);
+  const tileLayout = useBoardTileLayout({ layout, gridInset, studentCount: students.length });
   const canAddStudents =
     filter.type === 'all' && board.mode.type === 'default' && students.length < MAX_STUDENTS_PER_CLASSROOM;
 
@@ -148,5 +137,5 @@ export function TileArea({ ref, board, layout, filter, students }: TileAreaProps
 
 const styles = StyleSheet.create({
   area: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.inner },
 });
