@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import type { Classroom } from '@/domain/types';
 
@@ -23,7 +23,7 @@ export async function renderBoard(classroom: Classroom = buildClassroom(), optio
 
   async function closeSheet() {
     await press('Close');
-    await waitFor(() => expect(screen.queryByRole('button', { name: 'Close' })).toBeNull());
+    await waitForElementToBeRemoved(() => screen.queryByLabelText('Close'));
   }
 
   return { ...app, press, closeSheet, awardKindness };

@@ -29,9 +29,10 @@ export function FilterChips({ classroom, layout, filter, offersNotYetAwarded, on
         aria-label="Students to show"
         style={[styles.row, { paddingHorizontal: layout.pagePadding }, layout.isWide && styles.wideRow]}
       >
-        <Chip label="All" selected={filter.type === 'all'} onPress={() => onChange(undefined)} />
+        <Chip dense={layout.isWide} label="All" selected={filter.type === 'all'} onPress={() => onChange(undefined)} />
         {offersNotYetAwarded && (
           <Chip
+            dense={layout.isWide}
             label="Not yet today"
             count={getNotYetAwardedStudents(classroom, today).length}
             selected={filter.type === 'notYetAwarded'}
@@ -39,7 +40,14 @@ export function FilterChips({ classroom, layout, filter, offersNotYetAwarded, on
           />
         )}
         {classroom.groups.map(({ id, name, colour }) => (
-          <Chip key={id} label={name} accent={colour} selected={filter.id === id} onPress={() => onChange(id)} />
+          <Chip
+            dense={layout.isWide}
+            key={id}
+            label={name}
+            accent={colour}
+            selected={filter.id === id}
+            onPress={() => onChange(id)}
+          />
         ))}
       </View>
     </ScrollView>
@@ -49,5 +57,5 @@ export function FilterChips({ classroom, layout, filter, offersNotYetAwarded, on
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   row: { flexDirection: 'row', gap: spacing.sm },
-  wideRow: { gap: spacing.xs, paddingBottom: spacing.sm },
+  wideRow: { gap: spacing.inner, paddingBottom: spacing.sm },
 });

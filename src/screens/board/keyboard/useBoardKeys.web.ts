@@ -2,6 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { flushSync } from 'react-dom';
 
+import { useShowToast } from '@/context/ToastContext';
+import { formatAward } from '@/domain/awards';
 import { findStudentByPrefix } from '@/domain/nicknameSearch';
 import { countCharacters } from '@/domain/text';
 import type { Student } from '@/domain/types';
@@ -33,6 +35,7 @@ function moveFocus(students: Student[], { x, y }: { x: number; y: number }): voi
 /** Typing a nickname focuses its tile, so that Enter presses it like any other button. */
 export function useBoardKeys(board: BoardController, visibleStudents: Student[]): string {
   const isFocused = useIsFocused();
+  const showToast = useShowToast();
   const [typedText, setTypedText] = useState('');
 
   function searchNickname(text: string): void {
@@ -44,11 +47,18 @@ export function useBoardKeys(board: BoardController, visibleStudents: Student[])
     else if (document.activeElement instanceof HTMLElement) document.activeElement.blur();
   }
 
+  function undoLastAward(): void {
+    const award = board.awardControls.givenAwards.at(-1);
+    board.awardControls.undoLastAward();
+    // The key also reaches awards that the snackbar no longer names.
+    showToast(award ? `Taken back: ${formatAward(award.behaviour, award.recipients)}` : 'No award to undo');
+  }
+
   /** Returns the action of a key, or undefined to leave the key to the browser. */
   function getKeyAction({ key, ctrlKey, metaKey, shiftKey, repeat }: KeyboardEvent): (() => void) | undefined {
     const direction = ARROW_DIRECTIONS[key];
     if (ctrlKey || metaKey) {
-      return key.toLowerCase() === 'z' && !shiftKey && !repeat ? board.awardControls.undoLastAward : undefined;
+      return key.toLowerCase() === 'z' && !shiftKey && !repeat ? undoLastAward : undefined;
     }
     if (key === '?') return () => board.openModal({ type: 'shortcuts' });
     if (key === 'Escape' && !typedText) return board.exitMode;
