@@ -28,7 +28,7 @@ export function AwardSheetHeader({ student, group }: AwardSheetHeaderProps): Rea
       <Avatar avatarId={student.avatarId} size={72} />
       <View style={[styles.details, textScale > 1.2 && styles.stacked]}>
         <View style={styles.titles}>
-          <AppText role="heading" variant={isShortName ? 'headline' : 'title'}>
+          <AppText role="heading" aria-level={1} variant={isShortName ? 'headline' : 'title'}>
             {student.nickname}
           </AppText>
           {group && (

@@ -32,7 +32,7 @@ function AttendanceHeader({ board, inlineStrip }: BoardHeaderProps): ReactNode {
 
   return (
     <>
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+      <AppText role="heading" aria-level={1} variant="title" maxFontSizeMultiplier={1.3}>
         Attendance
       </AppText>
       <AppText
@@ -68,6 +68,7 @@ function ClassroomHeader({ board, layout, inlineStrip }: BoardHeaderProps): Reac
       )}
       <AppText
         role="heading"
+        aria-level={1}
         variant={isHeadline ? 'headline' : longNameVariant}
         numberOfLines={isHeadline || layout.isSpacious ? 1 : 2}
         style={[styles.title, layout.hasInlineStrip && styles.titleBesideStrip]}

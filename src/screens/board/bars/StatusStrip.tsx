@@ -56,7 +56,8 @@ function StripContent(props: StatusStripProps): ReactNode {
   if (isOffline) return <OfflineBanner singleLine />;
   if (mode.type === 'attendance') return <Banner singleLine icon="hand-left" title="Who’s away today?" />;
   if (pinnedBehaviour) {
-    const title = `Each tap gives +${pinnedBehaviour.points} ${pinnedBehaviour.name}`;
+    // The action bar names the behaviour too.
+    const title = `Each tap gives +${pinnedBehaviour.points}${props.layout.isNarrow ? '' : ` ${pinnedBehaviour.name}`}`;
     return <Banner singleLine icon="flash" title={title} detail={`${quickAwards.length} given`} />;
   }
   if (props.layout.hasGoalCard) return <ClassroomShortcuts classId={classroom.id} attendance={attendance} />;
