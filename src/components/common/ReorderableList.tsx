@@ -17,8 +17,8 @@ interface ReorderableListProps<Item> {
   items: Item[];
   /** Names an item in the labels of its arrows. */
   getLabel: (item: Item) => string;
-  /** The row's content after the drag handle. */
-  renderItem: (item: Item, index: number) => ReactNode;
+  /** The row's content after the drag handle. The arrows, when shown, leave it less room. */
+  renderItem: (item: Item, index: number, hasArrows: boolean) => ReactNode;
   onReorder: (items: Item[]) => void;
   /** The enclosing scroll view, which then scrolls when a row is dragged to its edge. */
   scrollRef?: AnimatedRef<ScrollView>;
@@ -70,6 +70,8 @@ export function ReorderableList<Item extends { id: string }>({
           scrollableRef={scrollRef}
           overDrag="vertical"
           dragActivationDelay={0}
+          // A quick drag moves further than the default allows before the first frame, which would cancel it.
+          dragActivationFailOffset={Infinity}
           enableActiveItemSnap={false}
           activeItemScale={reducedMotion ? 1 : 1.03}
           inactiveItemOpacity={0.6}
@@ -85,7 +87,7 @@ export function ReorderableList<Item extends { id: string }>({
                   <Icon name="reorder-two-outline" color="textSecondary" />
                 </Sortable.Handle>
               )}
-              <View style={styles.content}>{renderItem(item, index)}</View>
+              <View style={styles.content}>{renderItem(item, index, hasArrows)}</View>
               {index > 0 && <View style={[styles.divider, { backgroundColor: colors.border }]} />}
             </View>
           )}

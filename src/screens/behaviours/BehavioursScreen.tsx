@@ -59,8 +59,12 @@ export function BehavioursScreen({ classroom }: ClassroomScreenProps<'Behaviours
             items={behaviours}
             scrollRef={scrollRef}
             getLabel={(behaviour) => behaviour.name}
-            renderItem={(behaviour) => (
-              <BehaviourRow behaviour={behaviour} onPress={() => setSheet({ type: 'form', behaviour })} />
+            renderItem={(behaviour, _index, hasArrows) => (
+              <BehaviourRow
+                compact={hasArrows}
+                behaviour={behaviour}
+                onPress={() => setSheet({ type: 'form', behaviour })}
+              />
             )}
             onReorder={(items) =>
               enqueueOperations({ type: 'reorder_behaviours', classId, behaviourIds: items.map(({ id }) => id) })

@@ -20,6 +20,8 @@ import { spacing } from '@/theme/spacing';
 
 /** Below this width, the card has room for one avatar fewer. */
 const ROOMY_WIDTH = 350;
+/** From this text size, the picture goes under the text. */
+const STACKED_TEXT_SCALE = 1.4;
 const MAX_SHORT_NAME_LENGTH = 12;
 
 interface ClassCardProps {
@@ -37,7 +39,7 @@ function describeSharing(classroom: Classroom, teacherId: string): string | unde
 }
 
 export function ClassCard({ classroom, accent, width, onPress }: ClassCardProps): ReactNode {
-  const { accents } = useDesignTokens();
+  const { accents, textScale } = useDesignTokens();
   const students = classroom.students.filter((student) => !student.archived);
   const studentCount = students.length === 0 ? 'No students yet' : formatCount(students.length, 'student');
   const points = getTotalEarnedPoints(classroom);
@@ -47,7 +49,7 @@ export function ClassCard({ classroom, accent, width, onPress }: ClassCardProps)
     <Card
       aria-label={[classroom.name, studentCount, formatCount(points, 'point'), sharing].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={styles.card}
+      style={[styles.card, textScale < STACKED_TEXT_SCALE && styles.row]}
     >
       <View style={styles.details}>
         <AppText variant={classroom.name.length > MAX_SHORT_NAME_LENGTH ? 'title' : 'headline'} style={styles.name}>
@@ -68,8 +70,16 @@ export function ClassCard({ classroom, accent, width, onPress }: ClassCardProps)
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm, minHeight: 178, padding: spacing.sm },
-  details: { flex: 1, alignItems: 'flex-start', gap: spacing.xs, padding: spacing.sm, paddingRight: 0 },
+  card: { flexGrow: 1, gap: spacing.sm, minHeight: 178, padding: spacing.sm },
+  row: { flexDirection: 'row' },
+  details: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    padding: spacing.sm,
+    paddingRight: 0,
+  },
   name: { alignSelf: 'stretch', marginTop: -spacing.xs },
   avatars: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: spacing.xs },
   picture: {

@@ -6,6 +6,7 @@ import { AvatarStack } from '@/components/common/AvatarStack';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
+import { useDesignTokens } from '@/context/AppearanceContext';
 import { formatCount } from '@/domain/formatCount';
 import type { GroupColour, Student } from '@/domain/types';
 import { spacing } from '@/theme/spacing';
@@ -18,6 +19,7 @@ interface GroupCardProps {
 }
 
 export function GroupCard({ name, colour, students, onPress }: GroupCardProps): ReactNode {
+  const { textScale } = useDesignTokens();
   const studentCount = formatCount(students.length, 'student');
 
   return (
@@ -30,7 +32,7 @@ export function GroupCard({ name, colour, students, onPress }: GroupCardProps): 
             {studentCount}
           </AppText>
         </View>
-        <AvatarStack showRemainder students={students} maxCount={3} size={34} />
+        {textScale < 1.4 && <AvatarStack showRemainder students={students} maxCount={3} size={34} />}
         {onPress && <Icon name="chevron-forward" size={18} color="outline" />}
       </View>
       <AppText variant="caption" color="textSecondary">
