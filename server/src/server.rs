@@ -70,9 +70,11 @@ impl Server {
                 tracing::warn!(%error, "cannot set TCP_NODELAY");
             }
         });
+        // Given the `Router` itself, axum rebuilds its routes for every connection.
+        let service = build_router(self.state.clone()).into_make_service();
         let shutdown_signal = shutdown_signal.shared();
-        let http_server = axum::serve(listener, build_router(self.state.clone()))
-            .with_graceful_shutdown(shutdown_signal.clone());
+        let http_server =
+            axum::serve(listener, service).with_graceful_shutdown(shutdown_signal.clone());
         tokio::select! {
             result = http_server => result?,
             () = self.relay.run(&self.state) => {}
