@@ -8,7 +8,7 @@ import { useSignIn } from '@/hooks/useSignIn';
 import { useTeacherState } from '@/hooks/useTeacherState';
 import type { ScreenProps } from '@/navigation/routes';
 
-/** Returns a function that saves a new password, leaves the screen and signs in with it. */
+/** Returns a function that saves a new password, signs in with it and leaves the screen. */
 export function useResetPassword(): (request: LoginRequest & { code: string }) => Promise<void> {
   const apiClient = useApiClient();
   const navigation = useNavigation<ScreenProps<'ResetPassword'>['navigation']>();
@@ -20,13 +20,17 @@ export function useResetPassword(): (request: LoginRequest & { code: string }) =
     await resetPassword(apiClient, { email, code, password });
     showToast('Password changed');
 
-    // A link that was waiting for sign-in is restored only from a stack without this screen.
-    if (currentEmail) navigation.goBack();
-    else navigation.popTo('SignIn', { email });
+    // The code is spent, so after a failed sign-in the usual password prompt takes over.
+    const signInWithNewPassword = (): Promise<void> => signIn({ email, password }).catch(rethrowUnlessRequestError);
 
-    // Another teacher's link never replaces the session. After a failure, the usual sign-in form takes over.
-    if (!currentEmail || currentEmail.toLowerCase() === email.toLowerCase()) {
-      await signIn({ email, password }).catch(rethrowUnlessRequestError);
+    if (currentEmail) {
+      // Another teacher's link never replaces the session on this device.
+      if (currentEmail.toLowerCase() === email.toLowerCase()) await signInWithNewPassword();
+      navigation.goBack();
+    } else {
+      // A link that was waiting for sign-in is restored only from a stack without this screen.
+      navigation.popTo('SignIn', { email });
+      await signInWithNewPassword();
     }
   };
 }
