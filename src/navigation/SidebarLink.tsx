@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     outlineOffset: -2,
   },
   icon: { width: 22 },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 });

@@ -13,7 +13,10 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
-      <ListRow {...rowProps} trailing={<Switch aria-label={rowProps.title} value={value} onValueChange={onChange} />} />
+      <ListRow
+        {...rowProps}
+        trailing={<Switch accessibilityLabel={rowProps.title} value={value} onValueChange={onChange} />}
+      />
     </Pressable>
   );
 }
