@@ -106,7 +106,7 @@ export function BoardHeader(props: BoardHeaderProps): ReactNode {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   back: { marginHorizontal: -spacing.sm },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   titleBesideStrip: { maxWidth: '22%' },
   total: { marginLeft: spacing.xs },
   fill: { flex: 1 },
