@@ -1,6 +1,6 @@
 import { formatGroupName, type AwardRecipients } from './awards';
 import type { LocalDay } from './localDay';
-import { getAbsentStudentIds, getActiveStudents, getNotYetAwardedStudents } from './students';
+import { getAbsentStudentIds, getNotYetAwardedStudents } from './students';
 import type { Classroom, Group, Student } from './types';
 
 export const NOT_YET_AWARDED_FILTER_ID = 'not-yet-today';
@@ -18,10 +18,12 @@ export function parseBoardFilter(filterId: string | undefined, groups: Group[]):
   return group ? { type: 'group', id: group.id, group } : { type: 'all', id: undefined };
 }
 
-/** Returns the students that match `filter`, in alphabetical order. */
+/** Returns the students that match `filter`, in no particular order: it runs on every award, and collation is slow. */
 export function filterStudents(classroom: Classroom, filter: BoardFilter, today: LocalDay): Student[] {
   if (filter.type === 'notYetAwarded') return getNotYetAwardedStudents(classroom, today);
-  return getActiveStudents(classroom).filter((student) => filter.type === 'all' || student.groupId === filter.id);
+  return classroom.students.filter(
+    ({ archived, groupId }) => !archived && (filter.type === 'all' || groupId === filter.id),
+  );
 }
 
 /** Returns the recipients of an award to everyone who matches `filter`. Absent students are skipped. */

@@ -9,6 +9,7 @@ import type { IconName } from '@/constants/icons';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import { formatRecipients } from '@/domain/awards';
 import { filterStudents, getFilterRecipients, type BoardFilter } from '@/domain/boardFilter';
+import { sortStudents } from '@/domain/students';
 import { useToday } from '@/hooks/useToday';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
@@ -64,7 +65,11 @@ export function DefaultActions({ board, layout, filter }: DefaultActionsProps): 
 
   function openAwardSheet(): void {
     const absentCount = filterStudents(classroom, filter, today).length - recipients.students.length;
-    openModal({ type: 'award', recipients, absentCount });
+    openModal({
+      type: 'award',
+      recipients: { ...recipients, students: sortStudents(recipients.students, 'name') },
+      absentCount,
+    });
   }
 
   return (
