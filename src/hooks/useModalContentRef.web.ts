@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { useRef, type Ref } from 'react';
 import type { View } from 'react-native';
 
 /**
@@ -6,20 +6,23 @@ import type { View } from 'react-native';
  * focus, which would otherwise go to the backdrop, and hides any modal underneath from screen readers.
  */
 export function useModalContentRef(label: string): Ref<View> {
+  const coveredModalsRef = useRef<Element[]>([]);
+
   return (view) => {
-    if (!(view instanceof HTMLElement)) return undefined;
+    // React Native Web ignores a ref's cleanup function, and calls the ref with null instead.
+    coveredModalsRef.current.forEach((other) => other.toggleAttribute('inert', false));
+    if (!(view instanceof HTMLElement)) return;
     const modal = view.closest('[aria-modal]');
     modal?.setAttribute('aria-label', label);
-    const coveredModals = Array.from(document.querySelectorAll('[aria-modal]:not([inert])')).filter(
+    coveredModalsRef.current = Array.from(document.querySelectorAll('[aria-modal]:not([inert])')).filter(
       (other) => modal?.compareDocumentPosition(other) === Node.DOCUMENT_POSITION_PRECEDING,
     );
-    coveredModals.forEach((other) => other.toggleAttribute('inert', true));
+    coveredModalsRef.current.forEach((other) => other.toggleAttribute('inert', true));
     view.tabIndex = -1;
     view.style.outline = 'none';
     // Deferred, so that the modal first records where to return the focus.
     requestAnimationFrame(() => {
       if (!view.contains(document.activeElement)) view.focus({ preventScroll: true });
     });
-    return () => coveredModals.forEach((other) => other.toggleAttribute('inert', false));
   };
 }
