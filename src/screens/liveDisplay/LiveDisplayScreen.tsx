@@ -32,7 +32,7 @@ export function LiveDisplayScreen({ classroom }: ClassroomScreenProps<'LiveDispl
     <Screen
       width={isWideLayout ? 'wide' : 'regular'}
       header={<ScreenHeader title="Live display" subtitle={classroom.name} />}
-      footer={url && <Button icon="copy-outline" label="Copy link" onPress={() => copyText(url, 'Link copied')} />}
+      footer={url && <Button icon="copy-outline" label="Copy link" onPress={() => copyText(url, 'Link copied')} style={isWideLayout && styles.linkColumn} />}
     >
       <OfflineBanner />
       <View style={[styles.sections, isWideLayout && styles.row]}>
@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   sections: { gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.lg },
   previewColumn: { flex: 1 },
-  linkColumn: { width: 380 },
+  linkColumn: { width: 380, marginLeft: 'auto' },
 });
