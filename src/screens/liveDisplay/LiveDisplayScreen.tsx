@@ -32,7 +32,16 @@ export function LiveDisplayScreen({ classroom }: ClassroomScreenProps<'LiveDispl
     <Screen
       width={isWideLayout ? 'wide' : 'regular'}
       header={<ScreenHeader title="Live display" subtitle={classroom.name} />}
-      footer={url && <Button icon="copy-outline" label="Copy link" onPress={() => copyText(url, 'Link copied')} style={isWideLayout && styles.linkColumn} />}
+      footer={
+        url && (
+          <Button
+            icon="copy-outline"
+            label="Copy link"
+            onPress={() => copyText(url, 'Link copied')}
+            style={isWideLayout && styles.linkColumn}
+          />
+        )
+      }
     >
       <OfflineBanner />
       <View style={[styles.sections, isWideLayout && styles.row]}>

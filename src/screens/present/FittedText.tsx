@@ -5,7 +5,7 @@ import { AppText, type AppTextProps } from '@/components/common/AppText';
 import type { Size } from '@/domain/geometry';
 import { FITTED_LINE_HEIGHT, fitText } from '@/domain/textFit';
 
-interface FittedTextProps extends Pick<AppTextProps, 'color' | 'align' | 'bold' | 'role' | 'aria-level'> {
+interface FittedTextProps extends Pick<AppTextProps, 'color' | 'align' | 'bold' | 'role'> {
   text: string;
   box: Size;
   maxFontSize: number;

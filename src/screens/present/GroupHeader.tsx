@@ -15,7 +15,8 @@ export function GroupHeader({ group, frame }: { group: Group | null; frame: Rect
   return (
     <View style={[styles.header, frame, { backgroundColor, borderRadius: frame.height * 0.3 }]}>
       <FittedText
-        role="heading" aria-level={2}
+        role="heading"
+        aria-level={2}
         text={group?.name ?? 'No group'}
         box={{ width: frame.width * 0.9, height: frame.height * 0.86 }}
         maxFontSize={frame.height * 0.5}

@@ -62,7 +62,8 @@ export function PresentHeader({ classroom, frame, totalsMode, celebration }: Pre
       <View style={[styles.row, styles.sides, isCovered && styles.covered]}>
         <View>
           <FittedText
-            role="heading" aria-level={1}
+            role="heading"
+            aria-level={1}
             text={classroom.name}
             box={{ width: titleWidth, height: 72 * scale }}
             maxFontSize={64 * scale}
