@@ -39,24 +39,13 @@ pub async fn change_password(
     Json(request): Json<ChangePasswordRequest>,
 ) -> ApiResult<StatusCode> {
     confirm_password(&state, session.teacher_id, request.current_password).await?;
-    let password_hash = state
-        .password_hasher
-        .hash_password(request.new_password)
-        .await?;
+    let password_hash = state.password_hasher.hash_password(request.new_password).await?;
 
     let mut transaction = state.pool.begin().await?;
-    replace_password(
-        &mut transaction,
-        session.teacher_id,
-        &password_hash,
-        Some(&session.token_hash),
-    )
-    .await?;
+    replace_password(&mut transaction, session.teacher_id, &password_hash, Some(&session.token_hash)).await?;
     transaction.commit().await?;
 
-    state
-        .events
-        .publish([Event::SessionEnded(session.teacher_id)]);
+    state.events.publish([Event::SessionEnded(session.teacher_id)]);
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -97,9 +86,7 @@ pub async fn delete_account(
     )
     .execute(&mut *transaction)
     .await?;
-    sqlx::query!("DELETE FROM teachers WHERE id = $1", teacher_id)
-        .execute(&mut *transaction)
-        .await?;
+    sqlx::query!("DELETE FROM teachers WHERE id = $1", teacher_id).execute(&mut *transaction).await?;
     transaction.commit().await?;
 
     state.events.publish([Event::SessionEnded(teacher_id)]);
@@ -107,31 +94,17 @@ pub async fn delete_account(
     Ok(StatusCode::NO_CONTENT)
 }
 
-async fn confirm_password(
-    state: &AppState,
-    teacher_id: Uuid,
-    password: SecretString,
-) -> ApiResult<()> {
+async fn confirm_password(state: &AppState, teacher_id: Uuid, password: SecretString) -> ApiResult<()> {
     let subject = teacher_id.to_string();
-    throttle::PASSWORD_CONFIRMATION
-        .count_attempt(&state.pool, &subject)
-        .await?;
-    let password_hash = sqlx::query_scalar!(
-        "SELECT password_hash FROM teachers WHERE id = $1",
-        teacher_id
-    )
-    .fetch_optional(&state.pool)
-    .await?
-    .ok_or_else(build_unauthorized_error)?;
+    throttle::PASSWORD_CONFIRMATION.count_attempt(&state.pool, &subject).await?;
+    let password_hash = sqlx::query_scalar!("SELECT password_hash FROM teachers WHERE id = $1", teacher_id)
+        .fetch_optional(&state.pool)
+        .await?
+        .ok_or_else(build_unauthorized_error)?;
 
     let permit = state.password_hasher.acquire_permit().await?;
-    if !permit
-        .verify_password(password, Some(password_hash))
-        .await?
-    {
+    if !permit.verify_password(password, Some(password_hash)).await? {
         return Err(ErrorCode::WrongPassword.with_message("password is incorrect"));
     }
-    Ok(throttle::PASSWORD_CONFIRMATION
-        .clear_attempts(&state.pool, &subject)
-        .await?)
+    Ok(throttle::PASSWORD_CONFIRMATION.clear_attempts(&state.pool, &subject).await?)
 }

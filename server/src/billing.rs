@@ -51,11 +51,7 @@ pub async fn set_entitlement(
     let Some(secret) = &state.config.billing_secret else {
         return Err(ErrorCode::NotFound.with_message("BILLING_SECRET is not configured"));
     };
-    if token_hash?
-        .0
-        .ct_ne(&hash_secret(secret.expose_secret()))
-        .into()
-    {
+    if token_hash?.0.ct_ne(&hash_secret(secret.expose_secret())).into() {
         return Err(build_unauthorized_error());
     }
 

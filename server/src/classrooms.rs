@@ -41,11 +41,7 @@ impl Role {
 }
 
 /// Returns the teacher's role, or `class_not_found` for a class that the teacher cannot open.
-pub async fn get_role(
-    executor: impl PgExecutor<'_>,
-    teacher_id: Uuid,
-    class_id: Uuid,
-) -> ApiResult<Role> {
+pub async fn get_role(executor: impl PgExecutor<'_>, teacher_id: Uuid, class_id: Uuid) -> ApiResult<Role> {
     let role = sqlx::query_scalar!(
         r#"SELECT role AS "role: Role" FROM memberships JOIN classrooms ON id = class_id
            WHERE teacher_id = $1 AND class_id = $2 AND deleted_at IS NULL"#,
@@ -58,23 +54,17 @@ pub async fn get_role(
 }
 
 pub async fn lock_teacher(connection: &mut PgConnection, teacher_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!(
-        "SELECT id FROM teachers WHERE id = $1 FOR NO KEY UPDATE",
-        teacher_id
-    )
-    .fetch_optional(connection)
-    .await?;
+    sqlx::query!("SELECT id FROM teachers WHERE id = $1 FOR NO KEY UPDATE", teacher_id)
+        .fetch_optional(connection)
+        .await?;
     Ok(())
 }
 
 /// Locks a class whoever its members are. Returns whether it exists and is not deleted.
 pub async fn lock_classroom(connection: &mut PgConnection, class_id: Uuid) -> sqlx::Result<bool> {
-    let classroom = sqlx::query!(
-        "SELECT deleted_at FROM classrooms WHERE id = $1 FOR NO KEY UPDATE",
-        class_id
-    )
-    .fetch_optional(connection)
-    .await?;
+    let classroom = sqlx::query!("SELECT deleted_at FROM classrooms WHERE id = $1 FOR NO KEY UPDATE", class_id)
+        .fetch_optional(connection)
+        .await?;
     Ok(classroom.is_some_and(|classroom| classroom.deleted_at.is_none()))
 }
 
@@ -98,36 +88,19 @@ pub async fn lock_classrooms(
     .await?;
     Ok(rows
         .into_iter()
-        .map(|row| {
-            (
-                row.id,
-                Membership {
-                    role: row.role,
-                    is_class_deleted: row.deleted_at.is_some(),
-                },
-            )
-        })
+        .map(|row| (row.id, Membership { role: row.role, is_class_deleted: row.deleted_at.is_some() }))
         .collect())
 }
 
 /// Takes the locks for a write that only the owner may make.
-pub async fn lock_owned_classroom(
-    connection: &mut PgConnection,
-    teacher_id: Uuid,
-    class_id: Uuid,
-) -> ApiResult<()> {
+pub async fn lock_owned_classroom(connection: &mut PgConnection, teacher_id: Uuid, class_id: Uuid) -> ApiResult<()> {
     lock_teacher(connection, teacher_id).await?;
     lock_classrooms(connection, teacher_id, Some(&[class_id])).await?;
-    get_role(connection, teacher_id, class_id)
-        .await?
-        .require_owner()
+    get_role(connection, teacher_id, class_id).await?.require_owner()
 }
 
 /// Marks the snapshots of locked classes as changed. Returns the events to publish after the commit.
-pub async fn increment_versions(
-    connection: &mut PgConnection,
-    class_ids: &[Uuid],
-) -> sqlx::Result<Vec<Event>> {
+pub async fn increment_versions(connection: &mut PgConnection, class_ids: &[Uuid]) -> sqlx::Result<Vec<Event>> {
     let member_ids = sqlx::query_scalar!(
         "WITH incremented AS (UPDATE classrooms SET version = version + 1 WHERE id = ANY($1))
          SELECT DISTINCT teacher_id FROM memberships WHERE class_id = ANY($1)",
@@ -136,18 +109,13 @@ pub async fn increment_versions(
     .fetch_all(connection)
     .await?;
     let display_events = class_ids.iter().copied().map(Event::ClassroomChanged);
-    Ok(display_events
-        .chain(member_ids.into_iter().map(Event::SyncRequired))
-        .collect())
+    Ok(display_events.chain(member_ids.into_iter().map(Event::SyncRequired)).collect())
 }
 
 /// Checks that a locked teacher can have one more class.
 ///
 /// A deleted class still counts for its co-teachers, because its owner can restore it at any time.
-pub async fn check_classroom_limit(
-    connection: &mut PgConnection,
-    teacher_id: Uuid,
-) -> ApiResult<()> {
+pub async fn check_classroom_limit(connection: &mut PgConnection, teacher_id: Uuid) -> ApiResult<()> {
     let classroom_count = sqlx::query_scalar!(
         r#"SELECT count(*) AS "count!" FROM memberships JOIN classrooms ON id = class_id
            WHERE teacher_id = $1 AND (deleted_at IS NULL OR role = 'coteacher')"#,

@@ -1,6 +1,4 @@
-use std::{
-    fmt::Display, net::SocketAddr, num::NonZeroU32, path::PathBuf, str::FromStr, time::Duration,
-};
+use std::{fmt::Display, net::SocketAddr, num::NonZeroU32, path::PathBuf, str::FromStr, time::Duration};
 
 use anyhow::{Context, Result, anyhow, ensure};
 use lettre::message::Mailbox;
@@ -46,8 +44,7 @@ impl Config {
             smtp_url: parse_smtp_url(get_variable)?,
             mail_from: parse_required(get_variable, "MAIL_FROM")?,
             web_directory: parse_web_directory(get_variable)?,
-            billing_secret: parse_optional::<String>(get_variable, "BILLING_SECRET")?
-                .map(SecretString::from),
+            billing_secret: parse_optional::<String>(get_variable, "BILLING_SECRET")?.map(SecretString::from),
             checkout: parse_checkout(get_variable)?,
             log_level: parse_optional(get_variable, "LOG_LEVEL")?.unwrap_or(Level::INFO),
             password_hash_cost: PASSWORD_HASH_COST,
@@ -57,10 +54,7 @@ impl Config {
 }
 
 /// An empty variable counts as unset.
-fn parse_optional<T: FromStr<Err: Display>>(
-    get_variable: GetVariable,
-    name: &str,
-) -> Result<Option<T>> {
+fn parse_optional<T: FromStr<Err: Display>>(get_variable: GetVariable, name: &str) -> Result<Option<T>> {
     get_variable(name)
         .filter(|value| !value.trim().is_empty())
         .map(|value| value.trim().parse())
@@ -75,10 +69,7 @@ fn parse_required<T: FromStr<Err: Display>>(get_variable: GetVariable, name: &st
 fn parse_url(get_variable: GetVariable, name: &str, schemes: [&str; 2]) -> Result<Url> {
     let url: Url = parse_required(get_variable, name)?;
     let [first_scheme, second_scheme] = schemes;
-    ensure!(
-        schemes.contains(&url.scheme()),
-        "{name} must start with {first_scheme}:// or {second_scheme}://"
-    );
+    ensure!(schemes.contains(&url.scheme()), "{name} must start with {first_scheme}:// or {second_scheme}://");
     Ok(url)
 }
 
@@ -89,19 +80,14 @@ fn parse_database_url(get_variable: GetVariable) -> Result<PgConnectOptions> {
 
 fn parse_public_url(get_variable: GetVariable) -> Result<Url> {
     let url = parse_url(get_variable, "PUBLIC_URL", ["http", "https"])?;
-    ensure!(
-        url.path() == "/" && url.query().is_none(),
-        "PUBLIC_URL must be an origin, without a path or a query"
-    );
+    ensure!(url.path() == "/" && url.query().is_none(), "PUBLIC_URL must be an origin, without a path or a query");
     Ok(url)
 }
 
 fn parse_smtp_url(get_variable: GetVariable) -> Result<Url> {
     let url = parse_url(get_variable, "SMTP_URL", ["smtp", "smtps"])?;
-    let requires_tls = url.scheme() == "smtps"
-        || url
-            .query_pairs()
-            .any(|(name, value)| name == "tls" && value == "required");
+    let requires_tls =
+        url.scheme() == "smtps" || url.query_pairs().any(|(name, value)| name == "tls" && value == "required");
     ensure!(
         url.password().is_none() || requires_tls,
         "SMTP_URL has a password, so it must start with smtps:// or end with ?tls=required"
@@ -112,9 +98,7 @@ fn parse_smtp_url(get_variable: GetVariable) -> Result<Url> {
 fn parse_web_directory(get_variable: GetVariable) -> Result<Option<PathBuf>> {
     let directory = parse_optional::<PathBuf>(get_variable, "WEB_DIRECTORY")?;
     ensure!(
-        directory
-            .as_ref()
-            .is_none_or(|path| path.join("index.html").is_file()),
+        directory.as_ref().is_none_or(|path| path.join("index.html").is_file()),
         "WEB_DIRECTORY must be a directory that contains index.html"
     );
     Ok(directory)

@@ -23,17 +23,11 @@ pub const BEGIN_SNAPSHOT: &str = "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONL
 /// Migrates the database and returns a pool for it.
 pub async fn connect_database(config: &Config) -> anyhow::Result<PgPool> {
     // A direct connection reports the cause of a failure, where the pool reports only its timeout.
-    let mut connection = timeout(
-        CONNECT_TIMEOUT,
-        PgConnection::connect_with(&config.database),
-    )
-    .await
-    .context("connecting to DATABASE_URL timed out")?
-    .context("cannot connect to DATABASE_URL")?;
-    sqlx::migrate!()
-        .run(&mut connection)
+    let mut connection = timeout(CONNECT_TIMEOUT, PgConnection::connect_with(&config.database))
         .await
-        .context("cannot migrate the database at DATABASE_URL")?;
+        .context("connecting to DATABASE_URL timed out")?
+        .context("cannot connect to DATABASE_URL")?;
+    sqlx::migrate!().run(&mut connection).await.context("cannot migrate the database at DATABASE_URL")?;
     connection.close().await?;
 
     Ok(PgPoolOptions::new()
@@ -73,17 +67,12 @@ pub fn is_temporary(error: &sqlx::Error) -> bool {
     match get_sqlstate_class(error) {
         // Connection exception, transaction rollback, insufficient resources, operator intervention.
         Some(class) => matches!(class.as_str(), "08" | "40" | "53" | "57"),
-        None => matches!(
-            error,
-            sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed
-        ),
+        None => matches!(error, sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed),
     }
 }
 
 /// Repeats a query after temporary failures, so that a WebSocket outlives a lost connection.
-pub async fn retry_query<T, F: Future<Output = sqlx::Result<T>>>(
-    query: impl Fn() -> F,
-) -> sqlx::Result<T> {
+pub async fn retry_query<T, F: Future<Output = sqlx::Result<T>>>(query: impl Fn() -> F) -> sqlx::Result<T> {
     for _ in 0..MAX_RETRY_COUNT {
         // Boxed, so that an idle socket's task does not reserve memory for the query.
         match Box::pin(query()).await {

@@ -69,10 +69,7 @@ pub async fn regenerate_display_token(
 /// Returns nicknames, avatars and earned points.
 #[utoipa::path(get, path = "/display/{token}", security(()), params(("token" = String, Path)),
     responses((status = OK, body = DisplayState)))]
-pub async fn get_display(
-    State(state): State<AppState>,
-    Path(token): Path<String>,
-) -> ApiResult<Json<DisplayState>> {
+pub async fn get_display(State(state): State<AppState>, Path(token): Path<String>) -> ApiResult<Json<DisplayState>> {
     Ok(Json(require_display_state(&state.pool, &token).await?))
 }
 
@@ -87,25 +84,14 @@ pub async fn open_display_socket(
     upgrade: Result<WebSocketUpgrade, WebSocketUpgradeRejection>,
 ) -> ApiResult<Response> {
     let class_id = require_display_state(&state.pool, &token).await?.class_id;
-    Ok(upgrade_socket(
-        upgrade?,
-        state.config.socket_timeout,
-        move |socket| send_display_states(state, socket, class_id, token),
-    ))
+    Ok(upgrade_socket(upgrade?, state.config.socket_timeout, move |socket| {
+        send_display_states(state, socket, class_id, token)
+    }))
 }
 
-pub async fn replace_display_token(
-    connection: &mut PgConnection,
-    class_id: Uuid,
-) -> sqlx::Result<String> {
+pub async fn replace_display_token(connection: &mut PgConnection, class_id: Uuid) -> sqlx::Result<String> {
     let token = generate_display_token();
-    sqlx::query!(
-        "UPDATE classrooms SET display_token = $2 WHERE id = $1",
-        class_id,
-        token
-    )
-    .execute(connection)
-    .await?;
+    sqlx::query!("UPDATE classrooms SET display_token = $2 WHERE id = $1", class_id, token).execute(connection).await?;
     Ok(token)
 }
 
@@ -124,15 +110,12 @@ async fn send_display_states(
         }
         socket.wait_for_delivery(&mut subscription).await?;
     }
-    socket
-        .close(CLOSE_CODE_DISPLAY_NOT_FOUND, "display_not_found")
-        .await
+    socket.close(CLOSE_CODE_DISPLAY_NOT_FOUND, "display_not_found").await
 }
 
 async fn require_display_state(pool: &PgPool, token: &str) -> ApiResult<DisplayState> {
     let display_state = find_display_state(pool, token).await?;
-    display_state
-        .ok_or_else(|| ErrorCode::DisplayNotFound.with_message("no class has this display token"))
+    display_state.ok_or_else(|| ErrorCode::DisplayNotFound.with_message("no class has this display token"))
 }
 
 async fn find_display_state(pool: &PgPool, token: &str) -> sqlx::Result<Option<DisplayState>> {
@@ -154,15 +137,7 @@ async fn find_display_state(pool: &PgPool, token: &str) -> sqlx::Result<Option<D
         return Ok(None);
     };
     let students = rows.into_iter().filter_map(|row| {
-        Some(DisplayStudent {
-            nickname: row.nickname?,
-            avatar_id: row.avatar_id?,
-            earned_points: row.earned_points?,
-        })
+        Some(DisplayStudent { nickname: row.nickname?, avatar_id: row.avatar_id?, earned_points: row.earned_points? })
     });
-    Ok(Some(DisplayState {
-        opacity,
-        students: students.collect(),
-        class_id,
-    }))
+    Ok(Some(DisplayState { opacity, students: students.collect(), class_id }))
 }

@@ -80,13 +80,9 @@ impl ErrorCode {
             InvalidOperation | InvalidRequest | InvalidResetCode => StatusCode::BAD_REQUEST,
             InvalidCredentials | Unauthorized => StatusCode::UNAUTHORIZED,
             Forbidden | WrongPassword | SubscriptionRequired => StatusCode::FORBIDDEN,
-            ClassNotFound | EntityNotFound | InvitationNotFound | DisplayNotFound | NotFound => {
-                StatusCode::NOT_FOUND
-            }
+            ClassNotFound | EntityNotFound | InvitationNotFound | DisplayNotFound | NotFound => StatusCode::NOT_FOUND,
             MethodNotAllowed => StatusCode::METHOD_NOT_ALLOWED,
-            LimitExceeded | InsufficientBalance | EmailTaken | AlreadyMember | AlreadyInvited => {
-                StatusCode::CONFLICT
-            }
+            LimitExceeded | InsufficientBalance | EmailTaken | AlreadyMember | AlreadyInvited => StatusCode::CONFLICT,
             InvitationUsed | InvitationRevoked | InvitationExpired => StatusCode::GONE,
             PayloadTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             TooManyAttempts => StatusCode::TOO_MANY_REQUESTS,
@@ -119,58 +115,27 @@ impl IntoResponse for ApiError {
                 let (code, message) = describe_rejection(rejection);
                 (code, message, rejection.limit_name)
             }
-            Self::Database(error) if is_temporary(&error) => (
-                ErrorCode::ServiceUnavailable,
-                "the database is unavailable".to_owned(),
-                None,
-            ),
-            Self::Database(_) | Self::Internal(_) => {
-                (ErrorCode::InternalError, "internal error".to_owned(), None)
+            Self::Database(error) if is_temporary(&error) => {
+                (ErrorCode::ServiceUnavailable, "the database is unavailable".to_owned(), None)
             }
+            Self::Database(_) | Self::Internal(_) => (ErrorCode::InternalError, "internal error".to_owned(), None),
         };
-        (
-            code.get_status(),
-            Json(ErrorResponse {
-                code,
-                message,
-                limit_name,
-            }),
-        )
-            .into_response()
+        (code.get_status(), Json(ErrorResponse { code, message, limit_name })).into_response()
     }
 }
 
 fn describe_rejection(rejection: Rejection) -> (ErrorCode, String) {
     let (code, message) = match rejection.code {
-        RejectionCode::InvalidOperation => {
-            (ErrorCode::InvalidOperation, "the operation is invalid")
-        }
-        RejectionCode::ClassNotFound => (
-            ErrorCode::ClassNotFound,
-            "the caller has no class with this id",
-        ),
-        RejectionCode::EntityNotFound => (
-            ErrorCode::EntityNotFound,
-            "the class has no entity with this id",
-        ),
-        RejectionCode::Forbidden => (
-            ErrorCode::Forbidden,
-            "the caller's role does not allow this",
-        ),
+        RejectionCode::InvalidOperation => (ErrorCode::InvalidOperation, "the operation is invalid"),
+        RejectionCode::ClassNotFound => (ErrorCode::ClassNotFound, "the caller has no class with this id"),
+        RejectionCode::EntityNotFound => (ErrorCode::EntityNotFound, "the class has no entity with this id"),
+        RejectionCode::Forbidden => (ErrorCode::Forbidden, "the caller's role does not allow this"),
         RejectionCode::LimitExceeded => (ErrorCode::LimitExceeded, "limit exceeded"),
-        RejectionCode::InsufficientBalance => {
-            (ErrorCode::InsufficientBalance, "cost exceeds the balance")
-        }
-        RejectionCode::SubscriptionRequired => (
-            ErrorCode::SubscriptionRequired,
-            "the caller's access has ended",
-        ),
+        RejectionCode::InsufficientBalance => (ErrorCode::InsufficientBalance, "cost exceeds the balance"),
+        RejectionCode::SubscriptionRequired => (ErrorCode::SubscriptionRequired, "the caller's access has ended"),
     };
     match rejection.limit_name {
-        Some(name) => (
-            code,
-            format!("{message}: {name:?} allows at most {}", name.get_maximum()),
-        ),
+        Some(name) => (code, format!("{message}: {name:?} allows at most {}", name.get_maximum())),
         None => (code, message.to_owned()),
     }
 }

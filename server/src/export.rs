@@ -31,8 +31,7 @@ pub const MAX_CONCURRENT_EXPORTS: usize = 2;
 const CHUNK_TIMEOUT: Duration = Duration::from_secs(15);
 const ROWS_PER_CHUNK: usize = 500;
 /// Excel reads a file as UTF-8 only if it starts with a byte order mark.
-const HEADER_ROW: &str =
-    "\u{feff}Date,Time,Student,Type,Behaviour or reward,Points,Teacher,Taken back\r\n";
+const HEADER_ROW: &str = "\u{feff}Date,Time,Student,Type,Behaviour or reward,Points,Teacher,Taken back\r\n";
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
@@ -62,12 +61,7 @@ pub async fn export_history(
     Query(ExportQuery { time_zone }): Query<ExportQuery>,
 ) -> ApiResult<Response> {
     get_role(&state.pool, session.teacher_id, class_id).await?;
-    let permit = state
-        .export_permits
-        .clone()
-        .acquire_owned()
-        .await
-        .context("export_permits is closed")?;
+    let permit = state.export_permits.clone().acquire_owned().await.context("export_permits is closed")?;
 
     let (sender, mut receiver) = mpsc::channel(2);
     let producer = tokio::spawn(async move {
@@ -75,27 +69,19 @@ pub async fn export_history(
         let mut row_chunks = stream_rows(&state.pool, class_id).try_chunks(ROWS_PER_CHUNK);
         while let Some(rows) = row_chunks.try_next().await.map_err(|error| error.1)? {
             let chunk = format_rows(&rows, time_zone)?;
-            sender
-                .send_timeout(chunk, CHUNK_TIMEOUT)
-                .await
-                .context("the client stopped reading the export")?;
+            sender.send_timeout(chunk, CHUNK_TIMEOUT).await.context("the client stopped reading the export")?;
         }
         Ok::<_, ApiError>(Vec::new())
     });
     // The producer's result ends the body, so a failure aborts the download and never truncates it.
     let body = stream::iter([Ok(HEADER_ROW.into())])
         .chain(stream::poll_fn(move |context| receiver.poll_recv(context)).map(Ok))
-        .chain(stream::once(async {
-            producer.await.context("the export task panicked")?
-        }))
+        .chain(stream::once(async { producer.await.context("the export task panicked")? }))
         .inspect_err(|error| tracing::error!(%error, "export failed"));
 
     let headers = [
         (header::CONTENT_TYPE, "text/csv; charset=utf-8"),
-        (
-            header::CONTENT_DISPOSITION,
-            "attachment; filename=\"tallywood.csv\"",
-        ),
+        (header::CONTENT_DISPOSITION, "attachment; filename=\"tallywood.csv\""),
     ];
     Ok((headers, Body::from_stream(body)).into_response())
 }
@@ -129,9 +115,7 @@ fn stream_rows(pool: &PgPool, class_id: Uuid) -> impl Stream<Item = sqlx::Result
 }
 
 fn format_rows(rows: &[ExportRow], time_zone: Tz) -> anyhow::Result<Vec<u8>> {
-    let mut writer = csv::WriterBuilder::new()
-        .terminator(csv::Terminator::CRLF)
-        .from_writer(Vec::new());
+    let mut writer = csv::WriterBuilder::new().terminator(csv::Terminator::CRLF).from_writer(Vec::new());
     for row in rows {
         let local_time = row.time.with_timezone(&time_zone);
         writer.serialize((
@@ -150,9 +134,5 @@ fn format_rows(rows: &[ExportRow], time_zone: Tz) -> anyhow::Result<Vec<u8>> {
 
 /// Prefixes an apostrophe to text that a spreadsheet would evaluate as a formula.
 fn escape_formula(text: &str) -> String {
-    if text.starts_with(['=', '+', '-', '@']) {
-        format!("'{text}")
-    } else {
-        text.to_owned()
-    }
+    if text.starts_with(['=', '+', '-', '@']) { format!("'{text}") } else { text.to_owned() }
 }

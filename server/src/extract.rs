@@ -40,9 +40,8 @@ impl<T: Serialize> IntoResponse for Json<T> {
 impl From<JsonRejection> for ApiError {
     fn from(rejection: JsonRejection) -> Self {
         if rejection.status() == StatusCode::PAYLOAD_TOO_LARGE {
-            return ErrorCode::PayloadTooLarge.with_message(format!(
-                "the request body exceeds {MAX_REQUEST_BYTES} bytes (1 MB)"
-            ));
+            return ErrorCode::PayloadTooLarge
+                .with_message(format!("the request body exceeds {MAX_REQUEST_BYTES} bytes (1 MB)"));
         }
         ErrorCode::InvalidRequest.with_message(rejection.body_text())
     }

@@ -24,10 +24,7 @@ pub async fn start_scheduler(pool: PgPool) -> anyhow::Result<JobScheduler> {
         let pool = pool.clone();
         Box::pin(async move {
             if let Err(error) = erase_expired_data(&pool).await {
-                tracing::error!(
-                    error = describe_database_error(&error),
-                    "erasing expired data failed"
-                );
+                tracing::error!(error = describe_database_error(&error), "erasing expired data failed");
             }
         })
     })?;

@@ -38,8 +38,5 @@ fn install_logger(log_level: Level) {
         .with_target("tallywood_server", log_level)
         .with_target("tower_http::trace", log_level);
     let output = fmt::layer().with_ansi(std::io::stdout().is_terminal());
-    tracing_subscriber::registry()
-        .with(output)
-        .with(filter)
-        .init();
+    tracing_subscriber::registry().with(output).with(filter).init();
 }

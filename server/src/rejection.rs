@@ -25,18 +25,12 @@ pub struct Rejection {
 
 impl From<RejectionCode> for Rejection {
     fn from(code: RejectionCode) -> Self {
-        Self {
-            code,
-            limit_name: None,
-        }
+        Self { code, limit_name: None }
     }
 }
 
 impl From<LimitName> for Rejection {
     fn from(limit_name: LimitName) -> Self {
-        Self {
-            code: RejectionCode::LimitExceeded,
-            limit_name: Some(limit_name),
-        }
+        Self { code: RejectionCode::LimitExceeded, limit_name: Some(limit_name) }
     }
 }

@@ -51,10 +51,7 @@ struct BearerScheme;
 impl Modify for BearerScheme {
     fn modify(&self, openapi: &mut utoipa::openapi::OpenApi) {
         let scheme = SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer));
-        openapi
-            .components
-            .get_or_insert_default()
-            .add_security_scheme("bearer", scheme);
+        openapi.components.get_or_insert_default().add_security_scheme("bearer", scheme);
         // utoipa fills in an empty license for a package that declares none.
         openapi.info.license = None;
     }
@@ -94,9 +91,8 @@ pub fn build_openapi() -> utoipa::openapi::OpenApi {
 }
 
 pub fn build_router(state: AppState) -> Router {
-    let compression = CompressionLayer::new()
-        .quality(CompressionLevel::Fastest)
-        .compress_when(SizeAbove::new(MIN_COMPRESSED_BYTES));
+    let compression =
+        CompressionLayer::new().quality(CompressionLevel::Fastest).compress_when(SizeAbove::new(MIN_COMPRESSED_BYTES));
     // Any origin is safe to allow: requests carry a bearer token, and no cookie is ever set.
     // Files need it too, for a display page in a sandboxed iframe, whose origin is opaque.
     let cors = CorsLayer::new()
@@ -116,43 +112,28 @@ pub fn build_router(state: AppState) -> Router {
     };
     router
         .layer(cors)
-        .layer(set_default_header(
-            header::CONTENT_SECURITY_POLICY,
-            "default-src 'none'; frame-ancestors 'none'",
-        ))
+        .layer(set_default_header(header::CONTENT_SECURITY_POLICY, "default-src 'none'; frame-ancestors 'none'"))
         .layer(set_default_header(header::CACHE_CONTROL, "no-store"))
-        .layer(set_default_header(
-            header::X_CONTENT_TYPE_OPTIONS,
-            "nosniff",
-        ))
+        .layer(set_default_header(header::X_CONTENT_TYPE_OPTIONS, "nosniff"))
         .layer(set_default_header(header::REFERRER_POLICY, "no-referrer"))
         .layer(TraceLayer::new_for_http().make_span_with(create_request_span))
         .with_state(state)
 }
 
-fn set_default_header(
-    name: header::HeaderName,
-    value: &'static str,
-) -> SetResponseHeaderLayer<HeaderValue> {
+fn set_default_header(name: header::HeaderName, value: &'static str) -> SetResponseHeaderLayer<HeaderValue> {
     SetResponseHeaderLayer::if_not_present(name, HeaderValue::from_static(value))
 }
 
 /// Records the route pattern, never the URI, which can hold a display token, a code or an email.
 fn create_request_span(request: &Request) -> Span {
-    let route = request
-        .extensions()
-        .get::<MatchedPath>()
-        .map(MatchedPath::as_str);
+    let route = request.extensions().get::<MatchedPath>().map(MatchedPath::as_str);
     tracing::info_span!("request", method = %request.method(), route)
 }
 
 async fn limit_duration(request: Request, next: Next) -> ApiResult<Response> {
     timeout(REQUEST_TIMEOUT, next.run(request))
         .await
-        .map_err(|_| {
-            ErrorCode::ServiceUnavailable
-                .with_message(format!("the request exceeded {REQUEST_TIMEOUT:?}"))
-        })
+        .map_err(|_| ErrorCode::ServiceUnavailable.with_message(format!("the request exceeded {REQUEST_TIMEOUT:?}")))
 }
 
 async fn reject_method() -> ApiError {

@@ -20,17 +20,12 @@ pub fn generate_display_token() -> String {
 
 /// Generates an invitation code or a reset code.
 pub fn generate_code() -> String {
-    (0..CODE_LENGTH)
-        .map(|_| char::from(CODE_ALPHABET[rand::random_range(0..CODE_ALPHABET.len())]))
-        .collect()
+    (0..CODE_LENGTH).map(|_| char::from(CODE_ALPHABET[rand::random_range(0..CODE_ALPHABET.len())])).collect()
 }
 
 /// Uppercases a typed or pasted code and removes its spaces and punctuation.
 pub fn normalize_code(code: &str) -> String {
-    code.to_ascii_uppercase()
-        .chars()
-        .filter(char::is_ascii_alphanumeric)
-        .collect()
+    code.to_ascii_uppercase().chars().filter(char::is_ascii_alphanumeric).collect()
 }
 
 pub fn hash_secret(secret: &str) -> Vec<u8> {

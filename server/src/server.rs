@@ -32,9 +32,8 @@ impl Server {
         let mailer = Mailer::new(&config)?;
         let pool = connect_database(&config).await?;
         let (events, outgoing_events) = EventHub::new();
-        let relay = EventRelay::connect(&config.database, outgoing_events)
-            .await
-            .context("cannot LISTEN on DATABASE_URL")?;
+        let relay =
+            EventRelay::connect(&config.database, outgoing_events).await.context("cannot LISTEN on DATABASE_URL")?;
         let listener = TcpListener::bind(config.listen_address)
             .await
             .with_context(|| format!("cannot bind LISTEN_ADDRESS {}", config.listen_address))?;
@@ -46,11 +45,7 @@ impl Server {
             export_permits: Arc::new(Semaphore::new(MAX_CONCURRENT_EXPORTS)),
             config,
         });
-        Ok(Self {
-            listener,
-            relay,
-            state,
-        })
+        Ok(Self { listener, relay, state })
     }
 
     pub fn get_address(&self) -> std::io::Result<SocketAddr> {
@@ -58,10 +53,7 @@ impl Server {
     }
 
     /// Serves requests until `shutdown_signal` completes.
-    pub async fn serve(
-        self,
-        shutdown_signal: impl Future<Output = ()> + Send + 'static,
-    ) -> anyhow::Result<()> {
+    pub async fn serve(self, shutdown_signal: impl Future<Output = ()> + Send + 'static) -> anyhow::Result<()> {
         let mut scheduler = start_scheduler(self.state.pool.clone()).await?;
         tracing::info!("listening on http://{}", self.get_address()?);
 
@@ -73,8 +65,7 @@ impl Server {
         // Given the `Router` itself, axum rebuilds its routes for every connection.
         let service = build_router(self.state.clone()).into_make_service();
         let shutdown_signal = shutdown_signal.shared();
-        let http_server =
-            axum::serve(listener, service).with_graceful_shutdown(shutdown_signal.clone());
+        let http_server = axum::serve(listener, service).with_graceful_shutdown(shutdown_signal.clone());
         tokio::select! {
             result = http_server => result?,
             () = self.relay.run(&self.state) => {}

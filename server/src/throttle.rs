@@ -14,39 +14,16 @@ pub struct Throttle {
 }
 
 /// The window is short because anyone who knows an email address can exhaust it.
-pub const SIGN_IN: Throttle = Throttle {
-    name: "sign-in",
-    max_attempts: 10,
-    window_minutes: 5,
-};
-pub const PASSWORD_CONFIRMATION: Throttle = Throttle {
-    name: "password confirmation",
-    max_attempts: 10,
-    window_minutes: 15,
-};
-pub const RESET_MAIL: Throttle = Throttle {
-    name: "reset mail",
-    max_attempts: 5,
-    window_minutes: 15,
-};
-pub const INVITATION_MAIL: Throttle = Throttle {
-    name: "invitation mail",
-    max_attempts: 30,
-    window_minutes: 60,
-};
-pub const INVITATION_CODE: Throttle = Throttle {
-    name: "invitation code",
-    max_attempts: 10,
-    window_minutes: 15,
-};
+pub const SIGN_IN: Throttle = Throttle { name: "sign-in", max_attempts: 10, window_minutes: 5 };
+pub const PASSWORD_CONFIRMATION: Throttle =
+    Throttle { name: "password confirmation", max_attempts: 10, window_minutes: 15 };
+pub const RESET_MAIL: Throttle = Throttle { name: "reset mail", max_attempts: 5, window_minutes: 15 };
+pub const INVITATION_MAIL: Throttle = Throttle { name: "invitation mail", max_attempts: 30, window_minutes: 60 };
+pub const INVITATION_CODE: Throttle = Throttle { name: "invitation code", max_attempts: 10, window_minutes: 15 };
 
 impl Throttle {
     /// Counts an attempt before it is made, so that concurrent attempts cannot exceed the limit.
-    pub async fn count_attempt(
-        &self,
-        executor: impl PgExecutor<'_>,
-        subject: &str,
-    ) -> ApiResult<()> {
+    pub async fn count_attempt(&self, executor: impl PgExecutor<'_>, subject: &str) -> ApiResult<()> {
         let attempt_count = sqlx::query_scalar!(
             "INSERT INTO throttle_counters AS counter (key_hash, attempt_count, window_ends_at)
              VALUES ($1, 1, now() + make_interval(mins => $2))
@@ -63,24 +40,15 @@ impl Throttle {
         .await?;
 
         if attempt_count > self.max_attempts {
-            let Self {
-                name,
-                max_attempts,
-                window_minutes,
-            } = self;
-            return Err(ErrorCode::TooManyAttempts.with_message(format!(
-                "{name} allows {max_attempts} attempts in {window_minutes} minutes"
-            )));
+            let Self { name, max_attempts, window_minutes } = self;
+            return Err(ErrorCode::TooManyAttempts
+                .with_message(format!("{name} allows {max_attempts} attempts in {window_minutes} minutes")));
         }
         Ok(())
     }
 
     /// Uncounts one attempt that succeeded. Earlier failures stay counted.
-    pub async fn refund_attempt(
-        &self,
-        executor: impl PgExecutor<'_>,
-        subject: &str,
-    ) -> sqlx::Result<()> {
+    pub async fn refund_attempt(&self, executor: impl PgExecutor<'_>, subject: &str) -> sqlx::Result<()> {
         sqlx::query!(
             "UPDATE throttle_counters SET attempt_count = attempt_count - 1 WHERE key_hash = $1",
             self.build_key_hash(subject),
@@ -90,17 +58,10 @@ impl Throttle {
         Ok(())
     }
 
-    pub async fn clear_attempts(
-        &self,
-        executor: impl PgExecutor<'_>,
-        subject: &str,
-    ) -> sqlx::Result<()> {
-        sqlx::query!(
-            "DELETE FROM throttle_counters WHERE key_hash = $1",
-            self.build_key_hash(subject)
-        )
-        .execute(executor)
-        .await?;
+    pub async fn clear_attempts(&self, executor: impl PgExecutor<'_>, subject: &str) -> sqlx::Result<()> {
+        sqlx::query!("DELETE FROM throttle_counters WHERE key_hash = $1", self.build_key_hash(subject))
+            .execute(executor)
+            .await?;
         Ok(())
     }
 

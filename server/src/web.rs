@@ -16,16 +16,8 @@ use tower_http::services::{ServeDir, ServeFile};
 use crate::{router::reject_path, state::AppState};
 
 /// The app's screens. Any other path that is not a file is a 404, never the app's HTML.
-const APP_PATHS: &[&str] = &[
-    "/",
-    "/sign-in",
-    "/sign-up",
-    "/forgot-password",
-    "/reset-password",
-    "/all-classrooms",
-    "/plans",
-    "/privacy",
-];
+const APP_PATHS: &[&str] =
+    &["/", "/sign-in", "/sign-up", "/forgot-password", "/reset-password", "/all-classrooms", "/plans", "/privacy"];
 /// Screens that also have screens below them.
 const APP_PATH_PREFIXES: &[&str] = &["/invite", "/classes", "/tools", "/settings"];
 /// `ServeDir` answers 500 for a name that is too long for the file system.
@@ -61,9 +53,7 @@ pub fn build_web_router(directory: &Path) -> Router<AppState> {
             router = router.route(&format!("{prefix}{suffix}"), app_page.clone());
         }
     }
-    router
-        .fallback_service(files)
-        .layer(middleware::from_fn(apply_file_policy))
+    router.fallback_service(files).layer(middleware::from_fn(apply_file_policy))
 }
 
 fn serve_page(path: &Path) -> MethodRouter<AppState> {
@@ -75,31 +65,15 @@ async fn apply_file_policy(request: Request, next: Next) -> Response {
     if path.len() > MAX_PATH_BYTES {
         return reject_path().await.into_response();
     }
-    let policy = if path.starts_with("/live/") {
-        DISPLAY_POLICY
-    } else {
-        APP_POLICY
-    };
-    let is_hashed = HASHED_FILE_PREFIXES
-        .iter()
-        .any(|prefix| path.starts_with(prefix));
-    let cache_control = if is_hashed {
-        "public, max-age=31536000, immutable"
-    } else {
-        "no-cache"
-    };
+    let policy = if path.starts_with("/live/") { DISPLAY_POLICY } else { APP_POLICY };
+    let is_hashed = HASHED_FILE_PREFIXES.iter().any(|prefix| path.starts_with(prefix));
+    let cache_control = if is_hashed { "public, max-age=31536000, immutable" } else { "no-cache" };
 
     let mut response = next.run(request).await;
     if response.status().as_u16() < 400 {
         let headers = response.headers_mut();
-        headers.insert(
-            header::CONTENT_SECURITY_POLICY,
-            HeaderValue::from_static(policy),
-        );
-        headers.insert(
-            header::CACHE_CONTROL,
-            HeaderValue::from_static(cache_control),
-        );
+        headers.insert(header::CONTENT_SECURITY_POLICY, HeaderValue::from_static(policy));
+        headers.insert(header::CACHE_CONTROL, HeaderValue::from_static(cache_control));
     }
     response
 }

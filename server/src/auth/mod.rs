@@ -54,10 +54,7 @@ pub async fn sign_up(
     State(state): State<AppState>,
     Json(request): Json<SignUpRequest>,
 ) -> ApiResult<Json<TokenResponse>> {
-    let password_hash = state
-        .password_hasher
-        .hash_password(request.password)
-        .await?;
+    let password_hash = state.password_hasher.hash_password(request.password).await?;
     let teacher_id = sqlx::query_scalar!(
         "INSERT INTO teachers (email, password_hash, display_name, time_zone) VALUES ($1, $2, $3, $4)
          ON CONFLICT (email) DO NOTHING RETURNING id",
@@ -71,9 +68,7 @@ pub async fn sign_up(
     .ok_or_else(|| ErrorCode::EmailTaken.with_message("an account with this email exists"))?;
 
     let token = create_session(&state.pool, teacher_id, &password_hash).await?;
-    Ok(Json(TokenResponse {
-        token: token.ok_or_else(build_credentials_error)?,
-    }))
+    Ok(Json(TokenResponse { token: token.ok_or_else(build_credentials_error)? }))
 }
 
 /// Starts a session.
@@ -87,44 +82,24 @@ pub async fn sign_in(
     // The attempt is counted after the wait for a permit, so queued valid sign-ins are not throttled.
     let permit = state.password_hasher.acquire_permit().await?;
     throttle::SIGN_IN.count_attempt(&state.pool, &email).await?;
-    let teacher = sqlx::query!(
-        "SELECT id, password_hash FROM teachers WHERE email = $1",
-        &*email
-    )
-    .fetch_optional(&state.pool)
-    .await?;
-
-    let password_hash = teacher
-        .as_ref()
-        .map(|teacher| teacher.password_hash.clone());
-    let is_verified = permit
-        .verify_password(request.password, password_hash)
+    let teacher = sqlx::query!("SELECT id, password_hash FROM teachers WHERE email = $1", &*email)
+        .fetch_optional(&state.pool)
         .await?;
-    let teacher = teacher
-        .filter(|_| is_verified)
-        .ok_or_else(build_credentials_error)?;
 
-    throttle::SIGN_IN
-        .clear_attempts(&state.pool, &email)
-        .await?;
+    let password_hash = teacher.as_ref().map(|teacher| teacher.password_hash.clone());
+    let is_verified = permit.verify_password(request.password, password_hash).await?;
+    let teacher = teacher.filter(|_| is_verified).ok_or_else(build_credentials_error)?;
+
+    throttle::SIGN_IN.clear_attempts(&state.pool, &email).await?;
     let token = create_session(&state.pool, teacher.id, &teacher.password_hash).await?;
-    Ok(Json(TokenResponse {
-        token: token.ok_or_else(build_credentials_error)?,
-    }))
+    Ok(Json(TokenResponse { token: token.ok_or_else(build_credentials_error)? }))
 }
 
 /// Ends the caller's session.
 #[utoipa::path(post, path = "/auth/logout", responses((status = NO_CONTENT)))]
 pub async fn sign_out(State(state): State<AppState>, session: Session) -> ApiResult<StatusCode> {
-    sqlx::query!(
-        "DELETE FROM sessions WHERE token_hash = $1",
-        session.token_hash
-    )
-    .execute(&state.pool)
-    .await?;
-    state
-        .events
-        .publish([Event::SessionEnded(session.teacher_id)]);
+    sqlx::query!("DELETE FROM sessions WHERE token_hash = $1", session.token_hash).execute(&state.pool).await?;
+    state.events.publish([Event::SessionEnded(session.teacher_id)]);
     Ok(StatusCode::NO_CONTENT)
 }
 

@@ -49,35 +49,23 @@ pub struct HashPermit {
 impl PasswordHasher {
     pub fn new(cost: u32) -> Self {
         let core_count = available_parallelism().map_or(1, NonZero::get);
-        Self {
-            cost,
-            permits: Arc::new(Semaphore::new(core_count.div_ceil(2))),
-        }
+        Self { cost, permits: Arc::new(Semaphore::new(core_count.div_ceil(2))) }
     }
 
     pub async fn acquire_permit(&self) -> anyhow::Result<HashPermit> {
         let permit = self.permits.clone().acquire_owned().await?;
-        Ok(HashPermit {
-            cost: self.cost,
-            permit,
-        })
+        Ok(HashPermit { cost: self.cost, permit })
     }
 
     pub async fn hash_password(&self, password: NewPassword) -> anyhow::Result<String> {
         let permit = self.acquire_permit().await?;
-        permit
-            .run_bcrypt(move |cost| bcrypt::non_truncating_hash(password.0.expose_secret(), cost))
-            .await
+        permit.run_bcrypt(move |cost| bcrypt::non_truncating_hash(password.0.expose_secret(), cost)).await
     }
 }
 
 impl HashPermit {
     /// Without a `password_hash` this still computes a hash, so timing does not reveal unknown emails.
-    pub async fn verify_password(
-        self,
-        password: SecretString,
-        password_hash: Option<String>,
-    ) -> anyhow::Result<bool> {
+    pub async fn verify_password(self, password: SecretString, password_hash: Option<String>) -> anyhow::Result<bool> {
         if password.expose_secret().len() > MAX_PASSWORD_BYTES {
             return Ok(false);
         }

@@ -40,9 +40,7 @@ pub async fn send_reset_code(
     State(state): State<AppState>,
     Json(ForgotPasswordRequest { email }): Json<ForgotPasswordRequest>,
 ) -> ApiResult<StatusCode> {
-    throttle::RESET_MAIL
-        .count_attempt(&state.pool, &email)
-        .await?;
+    throttle::RESET_MAIL.count_attempt(&state.pool, &email).await?;
     let code = generate_code();
     let result = sqlx::query!(
         "INSERT INTO password_resets (teacher_id, code_hash, expires_at)
@@ -84,10 +82,7 @@ pub async fn reset_password(
     .filter(|reset| reset.code_hash.ct_eq(&code_hash).into())
     .ok_or_else(build_code_error)?
     .teacher_id;
-    let password_hash = state
-        .password_hasher
-        .hash_password(request.password)
-        .await?;
+    let password_hash = state.password_hasher.hash_password(request.password).await?;
 
     let mut transaction = state.pool.begin().await?;
     lock_teacher(&mut transaction, teacher_id).await?;
@@ -101,9 +96,7 @@ pub async fn reset_password(
     .await?
     .ok_or_else(build_code_error)?;
     replace_password(&mut transaction, teacher_id, &password_hash, None).await?;
-    throttle::SIGN_IN
-        .clear_attempts(&mut *transaction, &request.email)
-        .await?;
+    throttle::SIGN_IN.clear_attempts(&mut *transaction, &request.email).await?;
     transaction.commit().await?;
 
     state.events.publish([Event::SessionEnded(teacher_id)]);

@@ -26,14 +26,9 @@ impl FromRequestParts<AppState> for TokenHash {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, _state: &AppState) -> ApiResult<Self> {
-        let authorization = parts
-            .headers
-            .get(header::AUTHORIZATION)
-            .and_then(|value| value.to_str().ok());
+        let authorization = parts.headers.get(header::AUTHORIZATION).and_then(|value| value.to_str().ok());
         match authorization.and_then(|value| value.split_once(' ')) {
-            Some((scheme, token)) if scheme.eq_ignore_ascii_case("bearer") => {
-                Ok(Self(hash_secret(token)))
-            }
+            Some((scheme, token)) if scheme.eq_ignore_ascii_case("bearer") => Ok(Self(hash_secret(token))),
             _ => Err(build_unauthorized_error()),
         }
     }
@@ -44,17 +39,11 @@ impl FromRequestParts<AppState> for Session {
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
         let TokenHash(token_hash) = TokenHash::from_request_parts(parts, state).await?;
-        let teacher_id = sqlx::query_scalar!(
-            "SELECT teacher_id FROM sessions WHERE token_hash = $1",
-            token_hash
-        )
-        .fetch_optional(&state.pool)
-        .await?
-        .ok_or_else(build_unauthorized_error)?;
-        Ok(Self {
-            teacher_id,
-            token_hash,
-        })
+        let teacher_id = sqlx::query_scalar!("SELECT teacher_id FROM sessions WHERE token_hash = $1", token_hash)
+            .fetch_optional(&state.pool)
+            .await?
+            .ok_or_else(build_unauthorized_error)?;
+        Ok(Self { teacher_id, token_hash })
     }
 }
 
@@ -82,10 +71,7 @@ pub async fn create_session(
 }
 
 /// Postpones a session's expiry and returns its teacher, or `None` if the session has ended.
-pub async fn renew_session(
-    executor: impl PgExecutor<'_>,
-    token_hash: &[u8],
-) -> sqlx::Result<Option<Uuid>> {
+pub async fn renew_session(executor: impl PgExecutor<'_>, token_hash: &[u8]) -> sqlx::Result<Option<Uuid>> {
     sqlx::query_scalar!(
         "UPDATE sessions SET last_connected_at = now() WHERE token_hash = $1 RETURNING teacher_id",
         token_hash,
@@ -101,19 +87,10 @@ pub async fn replace_password(
     password_hash: &str,
     kept_token_hash: Option<&[u8]>,
 ) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE teachers SET password_hash = $2 WHERE id = $1",
-        teacher_id,
-        password_hash
-    )
-    .execute(&mut *connection)
-    .await?;
-    sqlx::query!(
-        "DELETE FROM password_resets WHERE teacher_id = $1",
-        teacher_id
-    )
-    .execute(&mut *connection)
-    .await?;
+    sqlx::query!("UPDATE teachers SET password_hash = $2 WHERE id = $1", teacher_id, password_hash)
+        .execute(&mut *connection)
+        .await?;
+    sqlx::query!("DELETE FROM password_resets WHERE teacher_id = $1", teacher_id).execute(&mut *connection).await?;
     sqlx::query!(
         "DELETE FROM sessions WHERE teacher_id = $1 AND token_hash IS DISTINCT FROM $2",
         teacher_id,

@@ -49,9 +49,7 @@ pub struct Subscription<'a> {
 impl Event {
     fn get_topic(self) -> Topic {
         match self {
-            Self::SyncRequired(id) | Self::InvitationReceived(id) | Self::SessionEnded(id) => {
-                Topic::Teacher(id)
-            }
+            Self::SyncRequired(id) | Self::InvitationReceived(id) | Self::SessionEnded(id) => Topic::Teacher(id),
             Self::ClassroomChanged(id) => Topic::Classroom(id),
         }
     }
@@ -61,13 +59,7 @@ impl EventHub {
     /// Also returns the queue of events for the other instances.
     pub fn new() -> (Self, mpsc::Receiver<Event>) {
         let (outgoing_events, receiver) = mpsc::channel(OUTGOING_CAPACITY);
-        (
-            Self {
-                topics: Mutex::default(),
-                outgoing_events,
-            },
-            receiver,
-        )
+        (Self { topics: Mutex::default(), outgoing_events }, receiver)
     }
 
     /// Sends events to the subscribers of every instance. Call it after the commit.
@@ -75,23 +67,15 @@ impl EventHub {
         for event in events {
             self.deliver_event(event);
             if self.outgoing_events.try_send(event).is_err() {
-                tracing::debug!(
-                    "the relay queue is full; clients of other instances rely on their poll"
-                );
+                tracing::debug!("the relay queue is full; clients of other instances rely on their poll");
             }
         }
     }
 
     pub fn subscribe(&self, topic: Topic) -> Subscription<'_> {
         let mut topics = self.lock_topics();
-        let sender = topics
-            .entry(topic)
-            .or_insert_with(|| broadcast::Sender::new(SUBSCRIPTION_CAPACITY));
-        Subscription {
-            hub: self,
-            topic,
-            receiver: sender.subscribe(),
-        }
+        let sender = topics.entry(topic).or_insert_with(|| broadcast::Sender::new(SUBSCRIPTION_CAPACITY));
+        Subscription { hub: self, topic, receiver: sender.subscribe() }
     }
 
     pub(super) fn deliver_event(&self, event: Event) {
@@ -123,10 +107,7 @@ impl Drop for Subscription<'_> {
         let mut topics = self.hub.lock_topics();
         // The receiver is detached under the lock, so the last of two concurrent drops counts zero.
         self.receiver = broadcast::channel(1).1;
-        if topics
-            .get(&self.topic)
-            .is_some_and(|sender| sender.receiver_count() == 0)
-        {
+        if topics.get(&self.topic).is_some_and(|sender| sender.receiver_count() == 0) {
             topics.remove(&self.topic);
         }
     }

@@ -20,10 +20,7 @@ pub use self::{
     relay::EventRelay,
     socket::{ClientSocket, upgrade_socket},
 };
-use crate::{
-    auth::renew_session, database::retry_query, error::ApiResult, secrets::hash_secret,
-    state::AppState,
-};
+use crate::{auth::renew_session, database::retry_query, error::ApiResult, secrets::hash_secret, state::AppState};
 
 const CLOSE_CODE_UNAUTHORIZED: u16 = 4401;
 
@@ -48,11 +45,7 @@ pub async fn open_event_socket(
     State(state): State<AppState>,
     upgrade: Result<WebSocketUpgrade, WebSocketUpgradeRejection>,
 ) -> ApiResult<Response> {
-    Ok(upgrade_socket(
-        upgrade?,
-        state.config.socket_timeout,
-        |socket| send_events(state, socket),
-    ))
+    Ok(upgrade_socket(upgrade?, state.config.socket_timeout, |socket| send_events(state, socket)))
 }
 
 async fn send_events(state: AppState, mut socket: ClientSocket) -> anyhow::Result<()> {
@@ -67,10 +60,7 @@ async fn send_events(state: AppState, mut socket: ClientSocket) -> anyhow::Resul
     // Events from before the subscription were missed.
     let mut delivery = Delivery::Gap;
     loop {
-        let may_have_ended = matches!(
-            delivery,
-            Delivery::Gap | Delivery::Event(Event::SessionEnded(_))
-        );
+        let may_have_ended = matches!(delivery, Delivery::Gap | Delivery::Event(Event::SessionEnded(_)));
         if may_have_ended && find_teacher_id().await?.is_none() {
             return socket.close(CLOSE_CODE_UNAUTHORIZED, "unauthorized").await;
         }

@@ -36,20 +36,12 @@ pub struct EventRelay {
 }
 
 impl EventRelay {
-    pub async fn connect(
-        options: &PgConnectOptions,
-        outgoing_events: mpsc::Receiver<Event>,
-    ) -> sqlx::Result<Self> {
+    pub async fn connect(options: &PgConnectOptions, outgoing_events: mpsc::Receiver<Event>) -> sqlx::Result<Self> {
         // The listener keeps its connection, so it does not take one from the requests' pool.
-        let pool = PgPoolOptions::new()
-            .max_connections(1)
-            .connect_lazy_with(options.clone());
+        let pool = PgPoolOptions::new().max_connections(1).connect_lazy_with(options.clone());
         let mut listener = PgListener::connect_with(&pool).await?;
         listener.listen(CHANNEL).await?;
-        Ok(Self {
-            listener,
-            outgoing_events,
-        })
+        Ok(Self { listener, outgoing_events })
     }
 
     /// Runs until it is dropped.
@@ -62,25 +54,10 @@ impl EventRelay {
     }
 }
 
-async fn send_notifications(
-    mut outgoing_events: mpsc::Receiver<Event>,
-    pool: &PgPool,
-    instance_id: Uuid,
-) {
-    let mut notification = Notification {
-        instance_id,
-        events: Vec::new(),
-    };
-    while outgoing_events
-        .recv_many(&mut notification.events, MAX_EVENTS_PER_NOTIFICATION)
-        .await
-        > 0
-    {
-        let query = sqlx::query!(
-            "SELECT pg_notify($1, $2::jsonb::text)",
-            CHANNEL,
-            Json(&notification) as _
-        );
+async fn send_notifications(mut outgoing_events: mpsc::Receiver<Event>, pool: &PgPool, instance_id: Uuid) {
+    let mut notification = Notification { instance_id, events: Vec::new() };
+    while outgoing_events.recv_many(&mut notification.events, MAX_EVENTS_PER_NOTIFICATION).await > 0 {
+        let query = sqlx::query!("SELECT pg_notify($1, $2::jsonb::text)", CHANNEL, Json(&notification) as _);
         if let Err(error) = query.execute(pool).await {
             tracing::warn!(error = describe_database_error(&error), "NOTIFY failed");
         }
@@ -112,10 +89,7 @@ fn deliver_notification(payload: &str, hub: &EventHub, instance_id: Uuid) {
     match serde_json::from_str::<Notification>(payload) {
         // `EventHub::publish` has already delivered this instance's own events.
         Ok(notification) if notification.instance_id == instance_id => {}
-        Ok(notification) => notification
-            .events
-            .into_iter()
-            .for_each(|event| hub.deliver_event(event)),
+        Ok(notification) => notification.events.into_iter().for_each(|event| hub.deliver_event(event)),
         Err(error) => tracing::warn!(%error, "cannot parse a notification"),
     }
 }

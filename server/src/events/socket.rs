@@ -33,12 +33,8 @@ pub fn upgrade_socket<F: Future<Output = anyhow::Result<()>> + Send>(
         .max_frame_size(MAX_MESSAGE_BYTES)
         .max_message_size(MAX_MESSAGE_BYTES)
         .on_upgrade(move |socket| async move {
-            let socket = ClientSocket {
-                socket,
-                timeout,
-                next_ping_at: Instant::now() + timeout,
-                is_awaiting_pong: false,
-            };
+            let socket =
+                ClientSocket { socket, timeout, next_ping_at: Instant::now() + timeout, is_awaiting_pong: false };
             if let Err(error) = serve(socket).await {
                 tracing::debug!(%error, "WebSocket dropped");
             }
@@ -47,30 +43,20 @@ pub fn upgrade_socket<F: Future<Output = anyhow::Result<()>> + Send>(
 
 impl ClientSocket {
     pub async fn receive_json<T: DeserializeOwned>(&mut self) -> anyhow::Result<T> {
-        let message = timeout(self.timeout, self.socket.recv())
-            .await?
-            .context("the client disconnected")??;
+        let message = timeout(self.timeout, self.socket.recv()).await?.context("the client disconnected")??;
         serde_json::from_slice(&message.into_data()).context("the message is not the expected JSON")
     }
 
     pub async fn send_json(&mut self, value: &impl Serialize) -> anyhow::Result<()> {
-        self.send_message(Message::text(serde_json::to_string(value)?))
-            .await
+        self.send_message(Message::text(serde_json::to_string(value)?)).await
     }
 
     pub async fn close(mut self, code: u16, reason: &'static str) -> anyhow::Result<()> {
-        self.send_message(Message::Close(Some(CloseFrame {
-            code,
-            reason: reason.into(),
-        })))
-        .await
+        self.send_message(Message::Close(Some(CloseFrame { code, reason: reason.into() }))).await
     }
 
     /// Waits for the subscription's next delivery, and meanwhile checks that the client answers pings.
-    pub async fn wait_for_delivery(
-        &mut self,
-        subscription: &mut Subscription<'_>,
-    ) -> anyhow::Result<Delivery> {
+    pub async fn wait_for_delivery(&mut self, subscription: &mut Subscription<'_>) -> anyhow::Result<Delivery> {
         loop {
             tokio::select! {
                 delivery = subscription.receive_delivery() => return Ok(delivery),
@@ -85,19 +71,13 @@ impl ClientSocket {
     }
 
     async fn send_ping(&mut self) -> anyhow::Result<()> {
-        ensure!(
-            !self.is_awaiting_pong,
-            "the client did not answer a ping within {:?}",
-            self.timeout
-        );
+        ensure!(!self.is_awaiting_pong, "the client did not answer a ping within {:?}", self.timeout);
         self.is_awaiting_pong = true;
         self.next_ping_at = Instant::now() + self.timeout;
         self.send_message(Message::Ping(Default::default())).await
     }
 
     async fn send_message(&mut self, message: Message) -> anyhow::Result<()> {
-        Ok(timeout(self.timeout, self.socket.send(message))
-            .await
-            .context("the client stopped reading")??)
+        Ok(timeout(self.timeout, self.socket.send(message)).await.context("the client stopped reading")??)
     }
 }

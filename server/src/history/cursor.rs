@@ -11,18 +11,12 @@ pub struct Cursor {
 
 impl Cursor {
     /// A position after every entry.
-    pub const END: Self = Self {
-        time: DateTime::<Utc>::MAX_UTC,
-        history_order: i64::MAX,
-    };
+    pub const END: Self = Self { time: DateTime::<Utc>::MAX_UTC, history_order: i64::MAX };
 
     fn parse(text: &str) -> Option<Self> {
         let (milliseconds, history_order) = text.split_once('_')?;
         let time = DateTime::from_timestamp_millis(milliseconds.parse().ok()?)?;
-        (time >= DateTime::UNIX_EPOCH).then_some(Self {
-            time,
-            history_order: history_order.parse().ok()?,
-        })
+        (time >= DateTime::UNIX_EPOCH).then_some(Self { time, history_order: history_order.parse().ok()? })
     }
 }
 
@@ -36,11 +30,6 @@ impl FromStr for Cursor {
 
 impl fmt::Display for Cursor {
     fn fmt(&self, formatter: &mut fmt::Formatter) -> fmt::Result {
-        write!(
-            formatter,
-            "{}_{}",
-            self.time.timestamp_millis(),
-            self.history_order
-        )
+        write!(formatter, "{}_{}", self.time.timestamp_millis(), self.history_order)
     }
 }

@@ -49,10 +49,7 @@ pub struct HistoryFilter {
     pub limit: i64,
 }
 
-pub async fn get_batches(
-    connection: &mut PgConnection,
-    filter: &HistoryFilter,
-) -> sqlx::Result<Vec<AwardBatch>> {
+pub async fn get_batches(connection: &mut PgConnection, filter: &HistoryFilter) -> sqlx::Result<Vec<AwardBatch>> {
     let batch_ids = get_batch_ids(connection, filter).await?;
     sqlx::query_as!(
         AwardBatch,
@@ -69,10 +66,7 @@ pub async fn get_batches(
 }
 
 /// Each case reads its own index backwards from the cursor, so the cost does not grow with history.
-async fn get_batch_ids(
-    connection: &mut PgConnection,
-    filter: &HistoryFilter,
-) -> sqlx::Result<Vec<Uuid>> {
+async fn get_batch_ids(connection: &mut PgConnection, filter: &HistoryFilter) -> sqlx::Result<Vec<Uuid>> {
     let before = filter.before.unwrap_or(Cursor::END);
     let Some(student_id) = filter.student_id else {
         return sqlx::query_scalar!(
@@ -104,10 +98,7 @@ async fn get_batch_ids(
     .await
 }
 
-pub async fn get_redemptions(
-    connection: &mut PgConnection,
-    filter: &HistoryFilter,
-) -> sqlx::Result<Vec<Redemption>> {
+pub async fn get_redemptions(connection: &mut PgConnection, filter: &HistoryFilter) -> sqlx::Result<Vec<Redemption>> {
     let before = filter.before.unwrap_or(Cursor::END);
     sqlx::query_as!(
         Redemption,

@@ -52,14 +52,10 @@ enum HistoryEntry {
 impl HistoryEntry {
     fn get_cursor(&self) -> Cursor {
         match self {
-            Self::Batch { batch } => Cursor {
-                time: batch.awarded_at,
-                history_order: batch.history_order,
-            },
-            Self::Redemption { redemption } => Cursor {
-                time: redemption.created_at,
-                history_order: redemption.history_order,
-            },
+            Self::Batch { batch } => Cursor { time: batch.awarded_at, history_order: batch.history_order },
+            Self::Redemption { redemption } => {
+                Cursor { time: redemption.created_at, history_order: redemption.history_order }
+            }
         }
     }
 }
@@ -76,31 +72,16 @@ pub async fn get_history(
     let mut transaction = state.pool.begin_with(BEGIN_SNAPSHOT).await?;
     get_role(&mut *transaction, session.teacher_id, class_id).await?;
     // One entry beyond the page shows whether another page follows.
-    let filter = HistoryFilter {
-        class_id,
-        student_id: query.student_id,
-        before: query.cursor,
-        limit: PAGE_SIZE as i64 + 1,
-    };
+    let filter =
+        HistoryFilter { class_id, student_id: query.student_id, before: query.cursor, limit: PAGE_SIZE as i64 + 1 };
     let batches = get_batches(&mut transaction, &filter).await?;
     let redemptions = get_redemptions(&mut transaction, &filter).await?;
     transaction.commit().await?;
 
-    let mut entries: Vec<_> = batches
-        .into_iter()
-        .map(|batch| HistoryEntry::Batch { batch })
-        .collect();
-    entries.extend(
-        redemptions
-            .into_iter()
-            .map(|redemption| HistoryEntry::Redemption { redemption }),
-    );
+    let mut entries: Vec<_> = batches.into_iter().map(|batch| HistoryEntry::Batch { batch }).collect();
+    entries.extend(redemptions.into_iter().map(|redemption| HistoryEntry::Redemption { redemption }));
     entries.sort_by_key(|entry| Reverse(entry.get_cursor()));
-    let next_cursor =
-        (entries.len() > PAGE_SIZE).then(|| entries[PAGE_SIZE - 1].get_cursor().to_string());
+    let next_cursor = (entries.len() > PAGE_SIZE).then(|| entries[PAGE_SIZE - 1].get_cursor().to_string());
     entries.truncate(PAGE_SIZE);
-    Ok(Json(HistoryPage {
-        entries,
-        next_cursor,
-    }))
+    Ok(Json(HistoryPage { entries, next_cursor }))
 }

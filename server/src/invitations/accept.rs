@@ -43,10 +43,7 @@ pub async fn accept_invitation(
         return Err(build_not_found_error());
     }
     let invitations = get_invitations(&mut transaction, class_id).await?;
-    let invitation = invitations
-        .iter()
-        .find(|invitation| invitation.code == code)
-        .ok_or_else(build_not_found_error)?;
+    let invitation = invitations.iter().find(|invitation| invitation.code == code).ok_or_else(build_not_found_error)?;
     invitation.require_unresolved()?;
     if invitation.status == InvitationStatus::Expired {
         return Err(ErrorCode::InvitationExpired.with_message("the invitation has expired"));
@@ -73,15 +70,11 @@ pub async fn accept_invitation(
 /// Looks a code up. Only unknown codes count towards the throttle.
 async fn find_invited_class(state: &AppState, teacher_id: Uuid, code: &str) -> ApiResult<Uuid> {
     let subject = teacher_id.to_string();
-    throttle::INVITATION_CODE
-        .count_attempt(&state.pool, &subject)
-        .await?;
+    throttle::INVITATION_CODE.count_attempt(&state.pool, &subject).await?;
     let class_id = sqlx::query_scalar!("SELECT class_id FROM invitations WHERE code = $1", code)
         .fetch_optional(&state.pool)
         .await?
         .ok_or_else(build_not_found_error)?;
-    throttle::INVITATION_CODE
-        .refund_attempt(&state.pool, &subject)
-        .await?;
+    throttle::INVITATION_CODE.refund_attempt(&state.pool, &subject).await?;
     Ok(class_id)
 }

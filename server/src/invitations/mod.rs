@@ -45,12 +45,8 @@ impl Invitation {
     fn require_unresolved(&self) -> ApiResult<()> {
         match self.status {
             InvitationStatus::Pending | InvitationStatus::Expired => Ok(()),
-            InvitationStatus::Accepted => {
-                Err(ErrorCode::InvitationUsed.with_message("the invitation was accepted"))
-            }
-            InvitationStatus::Revoked => {
-                Err(ErrorCode::InvitationRevoked.with_message("the invitation was revoked"))
-            }
+            InvitationStatus::Accepted => Err(ErrorCode::InvitationUsed.with_message("the invitation was accepted")),
+            InvitationStatus::Revoked => Err(ErrorCode::InvitationRevoked.with_message("the invitation was revoked")),
         }
     }
 }
@@ -64,9 +60,7 @@ pub async fn list_invitations(
     Path(class_id): Path<Uuid>,
 ) -> ApiResult<Json<Vec<Invitation>>> {
     let mut connection = state.pool.acquire().await?;
-    get_role(&mut *connection, session.teacher_id, class_id)
-        .await?
-        .require_owner()?;
+    get_role(&mut *connection, session.teacher_id, class_id).await?.require_owner()?;
     let mut invitations = get_invitations(&mut connection, class_id).await?;
     invitations.retain(|invitation| invitation.require_unresolved().is_ok());
     Ok(Json(invitations))
@@ -80,8 +74,7 @@ pub async fn revoke_invitation(
     Path(invitation_id): Path<Uuid>,
 ) -> ApiResult<StatusCode> {
     let mut transaction = state.pool.begin().await?;
-    let invitation =
-        lock_owned_invitation(&mut transaction, session.teacher_id, invitation_id).await?;
+    let invitation = lock_owned_invitation(&mut transaction, session.teacher_id, invitation_id).await?;
     if invitation.status != InvitationStatus::Revoked {
         invitation.require_unresolved()?;
         set_status(&mut transaction, invitation_id, InvitationStatus::Revoked).await?;
@@ -91,10 +84,7 @@ pub async fn revoke_invitation(
 }
 
 /// A pending invitation past `expires_at` is returned as expired, whether or not a job has marked it.
-async fn get_invitations(
-    connection: &mut PgConnection,
-    class_id: Uuid,
-) -> sqlx::Result<Vec<Invitation>> {
+async fn get_invitations(connection: &mut PgConnection, class_id: Uuid) -> sqlx::Result<Vec<Invitation>> {
     sqlx::query_as!(
         Invitation,
         r#"SELECT id, class_id, email, code, expires_at,
@@ -106,11 +96,7 @@ async fn get_invitations(
     .await
 }
 
-async fn lock_owned_invitation(
-    connection: &mut PgConnection,
-    teacher_id: Uuid,
-    id: Uuid,
-) -> ApiResult<Invitation> {
+async fn lock_owned_invitation(connection: &mut PgConnection, teacher_id: Uuid, id: Uuid) -> ApiResult<Invitation> {
     let class_id = sqlx::query_scalar!(
         "SELECT class_id FROM invitations JOIN memberships USING (class_id) WHERE id = $1 AND teacher_id = $2",
         id,
@@ -121,24 +107,13 @@ async fn lock_owned_invitation(
     .ok_or_else(build_not_found_error)?;
     lock_owned_classroom(connection, teacher_id, class_id).await?;
     let invitations = get_invitations(connection, class_id).await?;
-    invitations
-        .into_iter()
-        .find(|invitation| invitation.id == id)
-        .ok_or_else(build_not_found_error)
+    invitations.into_iter().find(|invitation| invitation.id == id).ok_or_else(build_not_found_error)
 }
 
-async fn set_status(
-    connection: &mut PgConnection,
-    id: Uuid,
-    status: InvitationStatus,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE invitations SET status = $2 WHERE id = $1",
-        id,
-        status as InvitationStatus
-    )
-    .execute(connection)
-    .await?;
+async fn set_status(connection: &mut PgConnection, id: Uuid, status: InvitationStatus) -> sqlx::Result<()> {
+    sqlx::query!("UPDATE invitations SET status = $2 WHERE id = $1", id, status as InvitationStatus)
+        .execute(connection)
+        .await?;
     Ok(())
 }
 

@@ -62,9 +62,7 @@ pub async fn create_invitation(
     )
     .fetch_one(&mut *transaction)
     .await?;
-    issue_invitation(&state, transaction, &session, id)
-        .await
-        .map(Json)
+    issue_invitation(&state, transaction, &session, id).await.map(Json)
 }
 
 /// Mails an invitation's code again and restarts its 7 days. Only the owner may.
@@ -81,38 +79,24 @@ pub async fn resend_invitation(
     if invitation.status == InvitationStatus::Expired {
         check_invitable(&mut transaction, invitation.class_id, &invitation.email).await?;
     }
-    issue_invitation(&state, transaction, &session, id)
-        .await
-        .map(Json)
+    issue_invitation(&state, transaction, &session, id).await.map(Json)
 }
 
 /// Checks that a locked class can have one more pending invitation, addressed to `email`.
-async fn check_invitable(
-    connection: &mut PgConnection,
-    class_id: Uuid,
-    email: &str,
-) -> ApiResult<()> {
+async fn check_invitable(connection: &mut PgConnection, class_id: Uuid, email: &str) -> ApiResult<()> {
     let member_emails = sqlx::query_scalar!(
         "SELECT email FROM memberships JOIN teachers ON id = teacher_id WHERE class_id = $1",
         class_id
     )
     .fetch_all(&mut *connection)
     .await?;
-    if member_emails
-        .iter()
-        .any(|member_email| member_email == email)
-    {
+    if member_emails.iter().any(|member_email| member_email == email) {
         return Err(ErrorCode::AlreadyMember.with_message("email belongs to a member of the class"));
     }
     let mut pending_invitations = get_invitations(connection, class_id).await?;
     pending_invitations.retain(|invitation| invitation.status == InvitationStatus::Pending);
-    if pending_invitations
-        .iter()
-        .any(|invitation| invitation.email == email)
-    {
-        return Err(
-            ErrorCode::AlreadyInvited.with_message("email has a pending invitation to the class")
-        );
+    if pending_invitations.iter().any(|invitation| invitation.email == email) {
+        return Err(ErrorCode::AlreadyInvited.with_message("email has a pending invitation to the class"));
     }
     let coteacher_count = member_emails.len() - 1 + pending_invitations.len();
     Ok(LimitName::Coteachers.check_count(coteacher_count as i64 + 1)?)
@@ -125,9 +109,7 @@ async fn issue_invitation(
     session: &Session,
     id: Uuid,
 ) -> ApiResult<SentInvitation> {
-    throttle::INVITATION_MAIL
-        .count_attempt(&mut *transaction, &session.teacher_id.to_string())
-        .await?;
+    throttle::INVITATION_MAIL.count_attempt(&mut *transaction, &session.teacher_id.to_string()).await?;
     let row = sqlx::query!(
         "UPDATE invitations SET status = 'pending', expires_at = now() + make_interval(days => $2)
          FROM classrooms JOIN teachers AS owner ON owner.id = owner_id
@@ -141,19 +123,8 @@ async fn issue_invitation(
     .await?;
     transaction.commit().await?;
 
-    state
-        .events
-        .publish(row.invitee_id.map(Event::InvitationReceived));
-    let details = InvitationDetails {
-        owner_name: &row.display_name,
-        class_name: &row.name,
-        code: &row.code,
-    };
+    state.events.publish(row.invitee_id.map(Event::InvitationReceived));
+    let details = InvitationDetails { owner_name: &row.display_name, class_name: &row.name, code: &row.code };
     let mail_sent = state.mailer.send_invitation(&row.email, &details).await;
-    Ok(SentInvitation {
-        id,
-        code: row.code,
-        expires_at: row.expires_at,
-        mail_sent,
-    })
+    Ok(SentInvitation { id, code: row.code, expires_at: row.expires_at, mail_sent })
 }

@@ -17,14 +17,10 @@ pub struct SetAttendance {
 
 impl SetAttendance {
     pub async fn apply(&self, connection: &mut PgConnection, class_id: Uuid) -> ApiResult<()> {
-        sqlx::query!(
-            "SELECT id FROM students WHERE id = $1 AND class_id = $2",
-            self.student_id,
-            class_id
-        )
-        .fetch_optional(&mut *connection)
-        .await?
-        .ok_or(RejectionCode::EntityNotFound)?;
+        sqlx::query!("SELECT id FROM students WHERE id = $1 AND class_id = $2", self.student_id, class_id)
+            .fetch_optional(&mut *connection)
+            .await?
+            .ok_or(RejectionCode::EntityNotFound)?;
 
         let local_date: NaiveDate = *self.local_date;
         let query = if self.absent {

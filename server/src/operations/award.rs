@@ -49,20 +49,12 @@ pub struct NewBatch<'a> {
 }
 
 impl AwardPoints {
-    pub async fn apply(
-        &self,
-        connection: &mut PgConnection,
-        class_id: Uuid,
-        actor: &Actor,
-    ) -> ApiResult<()> {
+    pub async fn apply(&self, connection: &mut PgConnection, class_id: Uuid, actor: &Actor) -> ApiResult<()> {
         if self.student_ids.is_empty() {
             return Err(RejectionCode::InvalidOperation.into());
         }
         LimitName::Students.check_count(self.student_ids.len() as i64)?;
-        if actor
-            .access_ends_at
-            .is_some_and(|end| *self.awarded_at > end + ACCESS_GRACE_PERIOD)
-        {
+        if actor.access_ends_at.is_some_and(|end| *self.awarded_at > end + ACCESS_GRACE_PERIOD) {
             return Err(RejectionCode::SubscriptionRequired.into());
         }
         let batch = NewBatch {

@@ -89,11 +89,7 @@ impl ReorderBehaviours {
     pub async fn apply(&self, connection: &mut PgConnection, class_id: Uuid) -> ApiResult<()> {
         LimitName::Behaviours.check_count(self.behaviour_ids.len() as i64)?;
         let existing_ids = get_behaviour_ids(connection, class_id).await?;
-        if !self
-            .behaviour_ids
-            .iter()
-            .all(|id| existing_ids.contains(id))
-        {
+        if !self.behaviour_ids.iter().all(|id| existing_ids.contains(id)) {
             return Err(RejectionCode::EntityNotFound.into());
         }
         sqlx::query!(
@@ -112,11 +108,6 @@ impl ReorderBehaviours {
     }
 }
 
-async fn get_behaviour_ids(
-    connection: &mut PgConnection,
-    class_id: Uuid,
-) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_scalar!("SELECT id FROM behaviours WHERE class_id = $1", class_id)
-        .fetch_all(connection)
-        .await
+async fn get_behaviour_ids(connection: &mut PgConnection, class_id: Uuid) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!("SELECT id FROM behaviours WHERE class_id = $1", class_id).fetch_all(connection).await
 }

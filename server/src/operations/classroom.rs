@@ -28,12 +28,7 @@ pub struct UpdateClassroom {
 }
 
 impl CreateClassroom {
-    pub async fn apply(
-        &self,
-        connection: &mut PgConnection,
-        class_id: Uuid,
-        actor: &mut Actor,
-    ) -> ApiResult<()> {
+    pub async fn apply(&self, connection: &mut PgConnection, class_id: Uuid, actor: &mut Actor) -> ApiResult<()> {
         check_classroom_limit(connection, actor.teacher_id).await?;
         sqlx::query!(
             "WITH classroom AS (
@@ -47,13 +42,7 @@ impl CreateClassroom {
         )
         .execute(connection)
         .await?;
-        actor.memberships.insert(
-            class_id,
-            Membership {
-                role: Role::Owner,
-                is_class_deleted: false,
-            },
-        );
+        actor.memberships.insert(class_id, Membership { role: Role::Owner, is_class_deleted: false });
         Ok(())
     }
 }
@@ -73,46 +62,19 @@ impl UpdateClassroom {
     }
 }
 
-pub async fn delete_classroom(
-    connection: &mut PgConnection,
-    class_id: Uuid,
-    actor: &mut Actor,
-) -> ApiResult<()> {
+pub async fn delete_classroom(connection: &mut PgConnection, class_id: Uuid, actor: &mut Actor) -> ApiResult<()> {
     actor.get_role(class_id)?.require_owner()?;
-    sqlx::query!(
-        "UPDATE classrooms SET deleted_at = now() WHERE id = $1",
-        class_id
-    )
-    .execute(connection)
-    .await?;
-    actor.memberships.insert(
-        class_id,
-        Membership {
-            role: Role::Owner,
-            is_class_deleted: true,
-        },
-    );
+    sqlx::query!("UPDATE classrooms SET deleted_at = now() WHERE id = $1", class_id).execute(connection).await?;
+    actor.memberships.insert(class_id, Membership { role: Role::Owner, is_class_deleted: true });
     Ok(())
 }
 
-pub async fn restore_classroom(
-    connection: &mut PgConnection,
-    class_id: Uuid,
-    actor: &mut Actor,
-) -> ApiResult<()> {
-    let membership = actor
-        .memberships
-        .get_mut(&class_id)
-        .ok_or(RejectionCode::ClassNotFound)?;
+pub async fn restore_classroom(connection: &mut PgConnection, class_id: Uuid, actor: &mut Actor) -> ApiResult<()> {
+    let membership = actor.memberships.get_mut(&class_id).ok_or(RejectionCode::ClassNotFound)?;
     membership.role.require_owner()?;
     if membership.is_class_deleted {
         check_classroom_limit(connection, actor.teacher_id).await?;
-        sqlx::query!(
-            "UPDATE classrooms SET deleted_at = NULL WHERE id = $1",
-            class_id
-        )
-        .execute(connection)
-        .await?;
+        sqlx::query!("UPDATE classrooms SET deleted_at = NULL WHERE id = $1", class_id).execute(connection).await?;
         membership.is_class_deleted = false;
     }
     Ok(())

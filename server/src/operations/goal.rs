@@ -32,9 +32,7 @@ struct GoalInput {
 impl SetGoal {
     pub async fn apply(&self, connection: &mut PgConnection, class_id: Uuid) -> ApiResult<()> {
         let Some(goal) = &self.goal else {
-            sqlx::query!("DELETE FROM goals WHERE class_id = $1", class_id)
-                .execute(connection)
-                .await?;
+            sqlx::query!("DELETE FROM goals WHERE class_id = $1", class_id).execute(connection).await?;
             return Ok(());
         };
         sqlx::query!(

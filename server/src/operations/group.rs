@@ -45,12 +45,10 @@ pub struct DeleteGroup {
 
 impl CreateGroup {
     pub async fn apply(&self, connection: &mut PgConnection, class_id: Uuid) -> ApiResult<()> {
-        let group_count = sqlx::query_scalar!(
-            r#"SELECT count(*) AS "count!" FROM groups WHERE class_id = $1"#,
-            class_id
-        )
-        .fetch_one(&mut *connection)
-        .await?;
+        let group_count =
+            sqlx::query_scalar!(r#"SELECT count(*) AS "count!" FROM groups WHERE class_id = $1"#, class_id)
+                .fetch_one(&mut *connection)
+                .await?;
         LimitName::Groups.check_count(group_count + 1)?;
         sqlx::query!(
             "INSERT INTO groups (id, class_id, name, colour) VALUES ($1, $2, $3, $4)",

@@ -58,22 +58,15 @@ pub async fn post_operations(
     Json(request): Json<OperationsRequest>,
 ) -> ApiResult<Json<OperationsResponse>> {
     if request.operations.len() > MAX_OPERATIONS_PER_REQUEST {
-        return Err(ErrorCode::PayloadTooLarge.with_message(format!(
-            "operations must have at most {MAX_OPERATIONS_PER_REQUEST} items"
-        )));
+        return Err(ErrorCode::PayloadTooLarge
+            .with_message(format!("operations must have at most {MAX_OPERATIONS_PER_REQUEST} items")));
     }
-    let operations = request
-        .operations
-        .iter()
-        .map(|json| ReceivedOperation::parse(json))
-        .collect();
+    let operations = request.operations.iter().map(|json| ReceivedOperation::parse(json)).collect();
 
     let mut connection = state.pool.acquire().await?;
     let committed = apply_operations(&mut connection, &token_hash, operations).await?;
     state.events.publish(committed.events);
-    Ok(Json(OperationsResponse {
-        results: committed.results,
-    }))
+    Ok(Json(OperationsResponse { results: committed.results }))
 }
 
 /// Rejects an operation whose `UPDATE` or `DELETE` matched no row of its class.

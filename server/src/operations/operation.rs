@@ -136,15 +136,8 @@ impl ReceivedOperation {
         let header: OperationHeader = serde_json::from_str(json.get()).unwrap_or_default();
         let (client_id, change) = match serde_json::from_str::<Operation>(json.get()) {
             Ok(operation) => (Some(operation.client_id), Ok(operation.change)),
-            Err(_) => (
-                header.client_id.parse().ok(),
-                Err(RejectionCode::InvalidOperation.into()),
-            ),
+            Err(_) => (header.client_id.parse().ok(), Err(RejectionCode::InvalidOperation.into())),
         };
-        Self {
-            client_id,
-            sent_client_id: header.client_id,
-            change,
-        }
+        Self { client_id, sent_client_id: header.client_id, change }
     }
 }

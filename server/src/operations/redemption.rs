@@ -34,12 +34,7 @@ pub struct RevokeRedemption {
 }
 
 impl RedeemReward {
-    pub async fn apply(
-        &self,
-        connection: &mut PgConnection,
-        class_id: Uuid,
-        actor: &Actor,
-    ) -> ApiResult<()> {
+    pub async fn apply(&self, connection: &mut PgConnection, class_id: Uuid, actor: &Actor) -> ApiResult<()> {
         let balance = sqlx::query_scalar!(
             r#"SELECT earned_points - spent_points AS "balance!" FROM students JOIN rewards USING (class_id)
                WHERE class_id = $1 AND students.id = $2 AND rewards.id = $3"#,

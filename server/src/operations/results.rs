@@ -39,11 +39,7 @@ impl OperationResult {
         let rejection = outcome.err();
         Self {
             client_id,
-            status: if outcome.is_ok() {
-                OperationStatus::Applied
-            } else {
-                OperationStatus::Rejected
-            },
+            status: if outcome.is_ok() { OperationStatus::Applied } else { OperationStatus::Rejected },
             code: rejection.map(|rejection| rejection.code),
             limit_name: rejection.and_then(|rejection| rejection.limit_name),
         }
@@ -72,10 +68,7 @@ pub async fn register_client_ids(
     Ok(rows
         .into_iter()
         .map(|row| {
-            let rejection = row.code.map(|code| Rejection {
-                code,
-                limit_name: row.limit_name,
-            });
+            let rejection = row.code.map(|code| Rejection { code, limit_name: row.limit_name });
             (row.client_id, rejection.map_or(Ok(()), Err))
         })
         .collect())

@@ -50,9 +50,7 @@ impl RevokeAwards {
             return Err(RejectionCode::InvalidOperation.into());
         }
         LimitName::Students.check_count(self.student_ids.len() as i64)?;
-        for award in
-            get_unrevoked_awards(connection, class_id, self.batch_id, &self.student_ids).await?
-        {
+        for award in get_unrevoked_awards(connection, class_id, self.batch_id, &self.student_ids).await? {
             revoke_award(connection, &award).await?;
         }
         Ok(())
@@ -60,16 +58,8 @@ impl RevokeAwards {
 }
 
 impl ReassignAward {
-    pub async fn apply(
-        &self,
-        connection: &mut PgConnection,
-        class_id: Uuid,
-        actor: &Actor,
-    ) -> ApiResult<()> {
-        let Some(award) =
-            get_unrevoked_awards(connection, class_id, self.batch_id, &[self.student_id])
-                .await?
-                .pop()
+    pub async fn apply(&self, connection: &mut PgConnection, class_id: Uuid, actor: &Actor) -> ApiResult<()> {
+        let Some(award) = get_unrevoked_awards(connection, class_id, self.batch_id, &[self.student_id]).await?.pop()
         else {
             return Ok(());
         };
@@ -104,10 +94,7 @@ async fn get_unrevoked_awards(
     )
     .fetch_all(connection)
     .await?;
-    if !student_ids
-        .iter()
-        .all(|id| awards.iter().any(|award| award.student_id == *id))
-    {
+    if !student_ids.iter().all(|id| awards.iter().any(|award| award.student_id == *id)) {
         return Err(RejectionCode::EntityNotFound.into());
     }
     awards.retain(|award| award.revoked_at.is_none() && student_ids.contains(&award.student_id));

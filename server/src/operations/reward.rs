@@ -38,12 +38,10 @@ pub struct UpdateReward {
 
 impl CreateReward {
     pub async fn apply(&self, connection: &mut PgConnection, class_id: Uuid) -> ApiResult<()> {
-        let reward_count = sqlx::query_scalar!(
-            r#"SELECT count(*) AS "count!" FROM rewards WHERE class_id = $1"#,
-            class_id
-        )
-        .fetch_one(&mut *connection)
-        .await?;
+        let reward_count =
+            sqlx::query_scalar!(r#"SELECT count(*) AS "count!" FROM rewards WHERE class_id = $1"#, class_id)
+                .fetch_one(&mut *connection)
+                .await?;
         LimitName::Rewards.check_count(reward_count + 1)?;
         sqlx::query!(
             "INSERT INTO rewards (id, class_id, name, cost, icon) VALUES ($1, $2, $3, $4, $5)",

@@ -84,11 +84,7 @@ impl UpdateStudent {
 }
 
 /// Checks that the class can hold `student_id` beside its other unarchived students.
-async fn check_student_limit(
-    connection: &mut PgConnection,
-    class_id: Uuid,
-    student_id: Uuid,
-) -> ApiResult<()> {
+async fn check_student_limit(connection: &mut PgConnection, class_id: Uuid, student_id: Uuid) -> ApiResult<()> {
     let other_student_count = sqlx::query_scalar!(
         r#"SELECT count(*) AS "count!" FROM students WHERE class_id = $1 AND id <> $2 AND archived_at IS NULL"#,
         class_id,

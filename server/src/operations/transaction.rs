@@ -53,10 +53,7 @@ async fn attempt_transaction(
 ) -> ApiResult<Attempt> {
     let mut transaction = connection.begin().await?;
     let mut actor = lock_actor(&mut transaction, token_hash, operations).await?;
-    let client_ids: Vec<Uuid> = operations
-        .iter()
-        .filter_map(|operation| operation.client_id)
-        .collect();
+    let client_ids: Vec<Uuid> = operations.iter().filter_map(|operation| operation.client_id).collect();
     let mut outcomes = register_client_ids(&mut transaction, actor.teacher_id, &client_ids).await?;
 
     for (index, operation) in operations.iter().enumerate() {
@@ -77,24 +74,18 @@ async fn attempt_transaction(
         outcomes.insert(client_id, outcome);
     }
 
-    let mut events =
-        increment_versions(&mut transaction, &Vec::from_iter(actor.changed_class_ids)).await?;
+    let mut events = increment_versions(&mut transaction, &Vec::from_iter(actor.changed_class_ids)).await?;
     if actor.is_teacher_changed {
         events.push(Event::SyncRequired(actor.teacher_id));
     }
     transaction.commit().await?;
 
     let results = operations.iter().map(|operation| {
-        let outcome = operation
-            .client_id
-            .and_then(|id| outcomes.get(&id).copied());
+        let outcome = operation.client_id.and_then(|id| outcomes.get(&id).copied());
         let outcome = outcome.unwrap_or(Err(RejectionCode::InvalidOperation.into()));
         OperationResult::new(operation.sent_client_id.clone(), outcome)
     });
-    Ok(Attempt::Committed(Committed {
-        results: results.collect(),
-        events,
-    }))
+    Ok(Attempt::Committed(Committed { results: results.collect(), events }))
 }
 
 async fn apply_operation(
@@ -125,6 +116,5 @@ fn get_violation_code(error: &ApiError) -> Option<RejectionCode> {
         return Some(RejectionCode::EntityNotFound);
     }
     // Data exception, integrity constraint violation.
-    matches!(get_sqlstate_class(error)?.as_str(), "22" | "23")
-        .then_some(RejectionCode::InvalidOperation)
+    matches!(get_sqlstate_class(error)?.as_str(), "22" | "23").then_some(RejectionCode::InvalidOperation)
 }

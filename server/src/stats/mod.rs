@@ -62,16 +62,10 @@ pub async fn get_stats(
     let mut connection = state.pool.acquire().await?;
     get_role(&mut *connection, session.teacher_id, class_id).await?;
     let selection = query.get_selection(&mut connection, class_id).await?;
-    Ok(Json(
-        sum_awards(&mut connection, &selection.student_ids, &selection.period).await?,
-    ))
+    Ok(Json(sum_awards(&mut connection, &selection.student_ids, &selection.period).await?))
 }
 
-async fn sum_awards(
-    connection: &mut PgConnection,
-    student_ids: &[Uuid],
-    period: &Period,
-) -> sqlx::Result<Stats> {
+async fn sum_awards(connection: &mut PgConnection, student_ids: &[Uuid], period: &Period) -> sqlx::Result<Stats> {
     // Each row has exactly one of day_number, behaviour_id and student_id.
     let rows = sqlx::query!(
         r#"SELECT width_bucket(awarded_at, $4::timestamptz[]) AS day_number, behaviour_id AS "behaviour_id?",
@@ -91,22 +85,10 @@ async fn sum_awards(
     let mut stats = Stats::default();
     for row in rows {
         let points = row.points;
-        let date = row
-            .day_number
-            .and_then(|day_number| period.get_date(day_number));
-        stats
-            .by_day
-            .extend(date.map(|date| DayPoints { date, points }));
-        stats
-            .by_behaviour
-            .extend(row.behaviour_id.map(|behaviour_id| BehaviourPoints {
-                behaviour_id,
-                points,
-            }));
-        stats.by_student.extend(
-            row.student_id
-                .map(|student_id| StudentPoints { student_id, points }),
-        );
+        let date = row.day_number.and_then(|day_number| period.get_date(day_number));
+        stats.by_day.extend(date.map(|date| DayPoints { date, points }));
+        stats.by_behaviour.extend(row.behaviour_id.map(|behaviour_id| BehaviourPoints { behaviour_id, points }));
+        stats.by_student.extend(row.student_id.map(|student_id| StudentPoints { student_id, points }));
     }
     Ok(stats)
 }

@@ -18,15 +18,9 @@ pub struct Period {
 impl Period {
     /// Includes both dates. It is empty if `last_date` is before `first_date`.
     pub fn new(first_date: NaiveDate, last_date: NaiveDate, time_zone: Tz) -> Self {
-        let dates: Vec<_> = first_date
-            .iter_days()
-            .take_while(|date| *date <= last_date)
-            .collect();
+        let dates: Vec<_> = first_date.iter_days().take_while(|date| *date <= last_date).collect();
         Self {
-            day_starts: dates
-                .iter()
-                .map(|date| get_day_start(*date, time_zone))
-                .collect(),
+            day_starts: dates.iter().map(|date| get_day_start(*date, time_zone)).collect(),
             start: get_day_start(first_date, time_zone),
             end: get_day_start(last_date + TimeDelta::days(1), time_zone),
             dates,
@@ -35,9 +29,7 @@ impl Period {
 
     /// `day_number` is a result of `width_bucket`, which counts from 1.
     pub fn get_date(&self, day_number: i32) -> Option<NaiveDate> {
-        self.dates
-            .get(usize::try_from(day_number - 1).ok()?)
-            .copied()
+        self.dates.get(usize::try_from(day_number - 1).ok()?).copied()
     }
 }
 

@@ -64,11 +64,7 @@ pub async fn get_reports(
     Ok(Json(reports))
 }
 
-async fn get_report(
-    connection: &mut PgConnection,
-    student_id: Uuid,
-    period: &Period,
-) -> sqlx::Result<StudentReport> {
+async fn get_report(connection: &mut PgConnection, student_id: Uuid, period: &Period) -> sqlx::Result<StudentReport> {
     let stats = sum_awards(connection, &[student_id], period).await?;
     let latest_awards = sqlx::query_as!(
         ReportAward,

@@ -36,11 +36,7 @@ pub struct Selection {
 
 impl StatsQuery {
     /// Narrows the range to the dates that can have awards, which bounds the number of days.
-    pub async fn get_selection(
-        &self,
-        connection: &mut PgConnection,
-        class_id: Uuid,
-    ) -> ApiResult<Selection> {
+    pub async fn get_selection(&self, connection: &mut PgConnection, class_id: Uuid) -> ApiResult<Selection> {
         if self.from.is_some_and(|from| from > *self.to) {
             return Err(ErrorCode::InvalidRequest.with_message("from must not be after to"));
         }
@@ -63,17 +59,9 @@ impl StatsQuery {
         .await?;
 
         let now = Utc::now();
-        let first_entry_date = first_entry_time
-            .unwrap_or(now)
-            .with_timezone(&self.time_zone)
-            .date_naive();
+        let first_entry_date = first_entry_time.unwrap_or(now).with_timezone(&self.time_zone).date_naive();
         let today = now.with_timezone(&self.time_zone).date_naive();
-        let first_date = self
-            .from
-            .map_or(first_entry_date, |from| from.max(first_entry_date));
-        Ok(Selection {
-            student_ids,
-            period: Period::new(first_date, today.min(*self.to), self.time_zone),
-        })
+        let first_date = self.from.map_or(first_entry_date, |from| from.max(first_entry_date));
+        Ok(Selection { student_ids, period: Period::new(first_date, today.min(*self.to), self.time_zone) })
     }
 }

@@ -60,9 +60,8 @@ pub async fn get_changes(
     token_hash: TokenHash,
     Query(query): Query<SyncQuery>,
 ) -> ApiResult<Json<SyncResponse>> {
-    let device_versions = parse_versions(&query.since.unwrap_or_default()).ok_or_else(|| {
-        ErrorCode::InvalidRequest.with_message("since must be a list of <classId>:<version>")
-    })?;
+    let device_versions = parse_versions(&query.since.unwrap_or_default())
+        .ok_or_else(|| ErrorCode::InvalidRequest.with_message("since must be a list of <classId>:<version>"))?;
 
     let mut transaction = state.pool.begin_with(BEGIN_SNAPSHOT).await?;
     let teacher = get_teacher(&mut transaction, &token_hash, state.config.checkout.clone()).await?;
@@ -77,27 +76,17 @@ pub async fn get_changes(
     .fetch_all(&mut *transaction)
     .await?;
 
-    let mut response = SyncResponse {
-        teacher,
-        class_ids: Vec::new(),
-        classrooms: Vec::new(),
-        deleted_classrooms: Vec::new(),
-    };
+    let mut response =
+        SyncResponse { teacher, class_ids: Vec::new(), classrooms: Vec::new(), deleted_classrooms: Vec::new() };
     for classroom in classrooms {
         let id = classroom.id;
         if let Some(deleted_at) = classroom.deleted_at {
-            response.deleted_classrooms.push(DeletedClassroom {
-                id,
-                name: classroom.name,
-                deleted_at,
-            });
+            response.deleted_classrooms.push(DeletedClassroom { id, name: classroom.name, deleted_at });
             continue;
         }
         response.class_ids.push(id);
         if device_versions.get(&id) != Some(&classroom.version) {
-            response
-                .classrooms
-                .push(get_snapshot(&mut transaction, id).await?);
+            response.classrooms.push(get_snapshot(&mut transaction, id).await?);
         }
     }
     transaction.commit().await?;

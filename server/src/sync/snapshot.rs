@@ -1,29 +1,17 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::snapshot_types::{
-    Absence, Behaviour, ClassroomSnapshot, Goal, Group, Member, Reward, Student, ToolList,
-};
+use super::snapshot_types::{Absence, Behaviour, ClassroomSnapshot, Goal, Group, Member, Reward, Student, ToolList};
 use crate::history::{HistoryFilter, get_batches, get_redemptions};
 
 const RECENT_ENTRY_COUNT: i64 = 25;
 
-pub async fn get_snapshot(
-    connection: &mut PgConnection,
-    class_id: Uuid,
-) -> sqlx::Result<ClassroomSnapshot> {
-    let classroom = sqlx::query!(
-        "SELECT version, name, display_token, display_opacity FROM classrooms WHERE id = $1",
-        class_id
-    )
-    .fetch_one(&mut *connection)
-    .await?;
-    let recent_entries = HistoryFilter {
-        class_id,
-        student_id: None,
-        before: None,
-        limit: RECENT_ENTRY_COUNT,
-    };
+pub async fn get_snapshot(connection: &mut PgConnection, class_id: Uuid) -> sqlx::Result<ClassroomSnapshot> {
+    let classroom =
+        sqlx::query!("SELECT version, name, display_token, display_opacity FROM classrooms WHERE id = $1", class_id)
+            .fetch_one(&mut *connection)
+            .await?;
+    let recent_entries = HistoryFilter { class_id, student_id: None, before: None, limit: RECENT_ENTRY_COUNT };
     Ok(ClassroomSnapshot {
         id: class_id,
         version: classroom.version,
@@ -53,10 +41,7 @@ async fn get_groups(connection: &mut PgConnection, class_id: Uuid) -> sqlx::Resu
     .await
 }
 
-async fn get_behaviours(
-    connection: &mut PgConnection,
-    class_id: Uuid,
-) -> sqlx::Result<Vec<Behaviour>> {
+async fn get_behaviours(connection: &mut PgConnection, class_id: Uuid) -> sqlx::Result<Vec<Behaviour>> {
     sqlx::query_as!(
         Behaviour,
         "SELECT id, name, points, icon, archived, sort_order FROM behaviours WHERE class_id = $1 ORDER BY sort_order",
@@ -76,10 +61,7 @@ async fn get_rewards(connection: &mut PgConnection, class_id: Uuid) -> sqlx::Res
     .await
 }
 
-async fn get_tool_lists(
-    connection: &mut PgConnection,
-    class_id: Uuid,
-) -> sqlx::Result<Vec<ToolList>> {
+async fn get_tool_lists(connection: &mut PgConnection, class_id: Uuid) -> sqlx::Result<Vec<ToolList>> {
     sqlx::query_as!(
         ToolList,
         r#"SELECT kind AS "kind: _", items FROM tool_lists WHERE class_id = $1 ORDER BY kind"#,

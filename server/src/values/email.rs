@@ -18,10 +18,7 @@ impl TryFrom<String> for Email {
         if email.len() > MAX_EMAIL_BYTES || email.contains(char::is_control) {
             return Err("email must have at most 254 bytes and no control characters");
         }
-        email
-            .parse()
-            .map(Self)
-            .map_err(|_| "email is not a valid address")
+        email.parse().map(Self).map_err(|_| "email is not a valid address")
     }
 }
 

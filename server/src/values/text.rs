@@ -28,13 +28,8 @@ impl<const MAX_LENGTH: usize> TryFrom<String> for Text<MAX_LENGTH> {
         if text.is_empty() || text.graphemes(true).nth(MAX_LENGTH).is_some() {
             return Err(format!("text must have 1 to {MAX_LENGTH} characters"));
         }
-        if text
-            .graphemes(true)
-            .any(|grapheme| grapheme.len() > MAX_GRAPHEME_BYTES)
-        {
-            return Err(format!(
-                "a character must have at most {MAX_GRAPHEME_BYTES} bytes"
-            ));
+        if text.graphemes(true).any(|grapheme| grapheme.len() > MAX_GRAPHEME_BYTES) {
+            return Err(format!("a character must have at most {MAX_GRAPHEME_BYTES} bytes"));
         }
         Ok(Self(text.to_owned()))
     }

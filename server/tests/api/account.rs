@@ -11,17 +11,11 @@ async fn password_change_ends_only_the_other_sessions() {
 
     teacher
         .client
-        .post(
-            "/account/password",
-            json!({ "currentPassword": PASSWORD, "newPassword": "battery staple" }),
-        )
+        .post("/account/password", json!({ "currentPassword": PASSWORD, "newPassword": "battery staple" }))
         .await;
 
     assert_eq!(teacher.client.get("/sync").await.get_outcome(), "200");
-    assert_eq!(
-        other_device.get("/sync").await.get_outcome(),
-        "401 unauthorized"
-    );
+    assert_eq!(other_device.get("/sync").await.get_outcome(), "401 unauthorized");
     assert_eq!(teacher.sign_in("battery staple").await.get_outcome(), "200");
 }
 
@@ -30,13 +24,8 @@ async fn wrong_password_on_an_account_route_is_403() {
     let server = TestServer::start().await;
     let teacher = server.create_teacher().await;
 
-    let change = teacher
-        .client
-        .post(
-            "/account/password",
-            json!({ "currentPassword": "wrong", "newPassword": PASSWORD }),
-        )
-        .await;
+    let change =
+        teacher.client.post("/account/password", json!({ "currentPassword": "wrong", "newPassword": PASSWORD })).await;
     let deletion = teacher.delete_account("wrong").await;
 
     assert_eq!(change.get_outcome(), "403 wrong_password");
@@ -50,40 +39,22 @@ async fn wrong_passwords_on_account_routes_are_throttled() {
 
     join_all((0..10).map(|_| teacher.delete_account("wrong"))).await;
 
-    assert_eq!(
-        teacher.delete_account(PASSWORD).await.get_outcome(),
-        "429 too_many_attempts"
-    );
+    assert_eq!(teacher.delete_account(PASSWORD).await.get_outcome(), "429 too_many_attempts");
 }
 
 #[tokio::test]
 async fn account_deletion_leaves_no_row_in_any_table() {
-    let ClassroomFixture {
-        server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
-    owner
-        .apply_operations(&classroom.build_member_operations())
-        .await;
-    classroom
-        .invite_teacher(&owner, "okafor@example.com")
-        .await
-        .get_json();
-    server
-        .client
-        .post("/auth/forgot", json!({ "email": owner.email }))
-        .await;
+    let ClassroomFixture { server, owner, classroom } = ClassroomFixture::create().await;
+    owner.apply_operations(&classroom.build_member_operations()).await;
+    classroom.invite_teacher(&owner, "okafor@example.com").await.get_json();
+    server.client.post("/auth/forgot", json!({ "email": owner.email })).await;
 
     assert_eq!(owner.delete_account(PASSWORD).await.get_outcome(), "204");
 
     // Throttle counters hold only hashes, and expire within an hour.
     let sql = "SELECT tablename::text FROM pg_tables
                WHERE schemaname = 'public' AND tablename NOT IN ('_sqlx_migrations', 'throttle_counters')";
-    let tables: Vec<String> = sqlx::query_scalar(sql)
-        .fetch_all(&server.database.pool)
-        .await
-        .unwrap();
+    let tables: Vec<String> = sqlx::query_scalar(sql).fetch_all(&server.database.pool).await.unwrap();
     assert!(tables.contains(&"awards".to_owned()));
     for table in tables {
         assert_eq!(server.database.count_rows(&table).await, 0, "{table}");
@@ -104,11 +75,7 @@ async fn owner_deletion_removes_the_class_from_coteachers() {
 async fn coteacher_deletion_keeps_their_awards_and_voids_the_display_link() {
     let fixture = ClassroomFixture::create().await;
     let coteacher = fixture.create_coteacher().await;
-    coteacher
-        .apply_operations(&[fixture
-            .classroom
-            .build_award(&[fixture.classroom.ana_id], 2)])
-        .await;
+    coteacher.apply_operations(&[fixture.classroom.build_award(&[fixture.classroom.ana_id], 2)]).await;
     let previous_snapshot = fixture.get_snapshot().await;
 
     coteacher.delete_account(PASSWORD).await;
@@ -123,23 +90,13 @@ async fn coteacher_deletion_keeps_their_awards_and_voids_the_display_link() {
 async fn deletion_of_a_former_coteacher_changes_the_version_of_classes_with_their_awards() {
     let fixture = ClassroomFixture::create().await;
     let coteacher = fixture.create_coteacher().await;
-    coteacher
-        .apply_operations(&[fixture
-            .classroom
-            .build_award(&[fixture.classroom.ana_id], 2)])
-        .await;
-    fixture
-        .classroom
-        .remove_member(&coteacher, &coteacher)
-        .await;
+    coteacher.apply_operations(&[fixture.classroom.build_award(&[fixture.classroom.ana_id], 2)]).await;
+    fixture.classroom.remove_member(&coteacher, &coteacher).await;
     let previous_snapshot = fixture.get_snapshot().await;
 
     coteacher.delete_account(PASSWORD).await;
 
-    assert_ne!(
-        fixture.get_snapshot().await["version"],
-        previous_snapshot["version"]
-    );
+    assert_ne!(fixture.get_snapshot().await["version"], previous_snapshot["version"]);
 }
 
 #[tokio::test]

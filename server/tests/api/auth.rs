@@ -5,7 +5,8 @@ use serde_json::{Value, json};
 use crate::support::{PASSWORD, TestServer, with_fields};
 
 fn build_sign_up(fields: Value) -> Value {
-    let body = json!({ "email": "rivera@example.com", "password": PASSWORD, "displayName": "Ms Rivera", "timeZone": "UTC" });
+    let body =
+        json!({ "email": "rivera@example.com", "password": PASSWORD, "displayName": "Ms Rivera", "timeZone": "UTC" });
     with_fields(body, fields)
 }
 
@@ -17,35 +18,17 @@ async fn sign_up_starts_a_14_day_trial() {
 
     let trial_ends_at: DateTime<Utc> = teacher["trialEndsAt"].as_str().unwrap().parse().unwrap();
     assert_eq!(teacher["entitlement"], "trial");
-    assert_eq!(
-        (trial_ends_at - Utc::now() + TimeDelta::hours(12)).num_days(),
-        14
-    );
+    assert_eq!((trial_ends_at - Utc::now() + TimeDelta::hours(12)).num_days(), 14);
 }
 
 #[tokio::test]
 async fn email_is_trimmed_and_case_insensitive() {
     let server = TestServer::start().await;
-    server
-        .client
-        .post(
-            "/auth/signup",
-            build_sign_up(json!({ "email": " Rivera@Example.com " })),
-        )
-        .await
-        .get_json();
+    server.client.post("/auth/signup", build_sign_up(json!({ "email": " Rivera@Example.com " }))).await.get_json();
 
-    let sign_in = server
-        .client
-        .post(
-            "/auth/login",
-            json!({ "email": "RIVERA@example.com\n", "password": PASSWORD }),
-        )
-        .await;
-    let second_sign_up = server
-        .client
-        .post("/auth/signup", build_sign_up(json!({})))
-        .await;
+    let sign_in =
+        server.client.post("/auth/login", json!({ "email": "RIVERA@example.com\n", "password": PASSWORD })).await;
+    let second_sign_up = server.client.post("/auth/signup", build_sign_up(json!({}))).await;
 
     assert_eq!(sign_in.get_outcome(), "200");
     assert_eq!(second_sign_up.get_outcome(), "409 email_taken");
@@ -66,10 +49,7 @@ async fn sign_up_refuses_invalid_fields() {
         json!({ "timeZone": "Foo3" }),
         json!({ "timeZone": "+05:30" }),
     ] {
-        let response = server
-            .client
-            .post("/auth/signup", build_sign_up(fields.clone()))
-            .await;
+        let response = server.client.post("/auth/signup", build_sign_up(fields.clone())).await;
         assert_eq!(response.get_outcome(), "400 invalid_request", "{fields}");
     }
 }
@@ -78,25 +58,11 @@ async fn sign_up_refuses_invalid_fields() {
 async fn password_of_71_bytes_is_not_truncated() {
     let server = TestServer::start().await;
     let password = "x".repeat(71);
-    server
-        .client
-        .post(
-            "/auth/signup",
-            build_sign_up(json!({ "password": password })),
-        )
-        .await
-        .get_json();
+    server.client.post("/auth/signup", build_sign_up(json!({ "password": password }))).await.get_json();
 
-    for (attempt, expected_status) in [
-        (password.clone(), 200),
-        ("x".repeat(70), 401),
-        ("x".repeat(72), 401),
-    ] {
+    for (attempt, expected_status) in [(password.clone(), 200), ("x".repeat(70), 401), ("x".repeat(72), 401)] {
         let body = json!({ "email": "rivera@example.com", "password": attempt });
-        assert_eq!(
-            server.client.post("/auth/login", body).await.status,
-            expected_status
-        );
+        assert_eq!(server.client.post("/auth/login", body).await.status, expected_status);
     }
 }
 
@@ -106,13 +72,8 @@ async fn unknown_email_and_wrong_password_get_the_same_response() {
     let teacher = server.create_teacher().await;
 
     let wrong_password = teacher.sign_in("wrong password").await;
-    let unknown_email = server
-        .client
-        .post(
-            "/auth/login",
-            json!({ "email": "nobody@example.com", "password": PASSWORD }),
-        )
-        .await;
+    let unknown_email =
+        server.client.post("/auth/login", json!({ "email": "nobody@example.com", "password": PASSWORD })).await;
 
     assert_eq!(wrong_password.get_outcome(), "401 invalid_credentials");
     assert_eq!(unknown_email.text, wrong_password.text);
@@ -126,10 +87,7 @@ async fn sign_out_ends_only_its_own_session() {
 
     teacher.client.post("/auth/logout", json!({})).await;
 
-    assert_eq!(
-        teacher.client.get("/sync").await.get_outcome(),
-        "401 unauthorized"
-    );
+    assert_eq!(teacher.client.get("/sync").await.get_outcome(), "401 unauthorized");
     assert_eq!(other_device.get("/sync").await.get_outcome(), "200");
 }
 
@@ -139,10 +97,7 @@ async fn token_and_password_are_not_stored_in_clear() {
     let teacher = server.create_teacher().await;
 
     let sql = "SELECT teachers::text || encode(token_hash, 'escape') FROM teachers, sessions";
-    let stored_text: String = sqlx::query_scalar(sql)
-        .fetch_one(&server.database.pool)
-        .await
-        .unwrap();
+    let stored_text: String = sqlx::query_scalar(sql).fetch_one(&server.database.pool).await.unwrap();
 
     assert!(!stored_text.contains(PASSWORD));
     assert!(!stored_text.contains(teacher.client.token.as_ref().unwrap()));
@@ -155,17 +110,8 @@ async fn concurrent_failed_sign_ins_are_throttled_after_ten() {
 
     let responses = join_all((0..15).map(|_| teacher.sign_in("wrong password"))).await;
 
-    assert_eq!(
-        responses
-            .iter()
-            .filter(|response| response.status == 401)
-            .count(),
-        10
-    );
-    assert_eq!(
-        teacher.sign_in(PASSWORD).await.get_outcome(),
-        "429 too_many_attempts"
-    );
+    assert_eq!(responses.iter().filter(|response| response.status == 401).count(), 10);
+    assert_eq!(teacher.sign_in(PASSWORD).await.get_outcome(), "429 too_many_attempts");
 }
 
 #[tokio::test]
@@ -177,9 +123,7 @@ async fn throttled_teacher_keeps_sessions_and_can_sign_in_after_five_minutes() {
 
     server
         .database
-        .execute(
-            "UPDATE throttle_counters SET window_ends_at = window_ends_at - interval '5 minutes'",
-        )
+        .execute("UPDATE throttle_counters SET window_ends_at = window_ends_at - interval '5 minutes'")
         .await;
 
     assert_eq!(teacher.sign_in(PASSWORD).await.get_outcome(), "200");

@@ -6,11 +6,7 @@ use crate::support::{ClassroomFixture, PASSWORD, TestClassroom, TestServer, add_
 
 #[tokio::test]
 async fn concurrent_duplicates_award_points_once() {
-    let ClassroomFixture {
-        server: _server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
+    let ClassroomFixture { server: _server, owner, classroom } = ClassroomFixture::create().await;
     let award = classroom.build_award(&[classroom.ana_id], 2);
 
     let outcomes = join_all((0..10).map(|_| owner.post_operation(award.clone()))).await;
@@ -23,15 +19,12 @@ async fn concurrent_duplicates_award_points_once() {
 async fn concurrent_writers_lose_no_award() {
     let fixture = ClassroomFixture::create().await;
     let coteacher = fixture.create_coteacher().await;
-    let ClassroomFixture {
-        owner, classroom, ..
-    } = &fixture;
+    let ClassroomFixture { owner, classroom, .. } = &fixture;
 
     join_all((0..25).flat_map(|_| {
         [
             owner.post_operation(classroom.build_award(&[classroom.ana_id, classroom.ben_id], 1)),
-            coteacher
-                .post_operation(classroom.build_award(&[classroom.ben_id, classroom.ana_id], 2)),
+            coteacher.post_operation(classroom.build_award(&[classroom.ben_id, classroom.ana_id], 2)),
         ]
     }))
     .await;
@@ -43,26 +36,15 @@ async fn concurrent_writers_lose_no_award() {
 async fn requests_that_name_classes_in_opposite_orders_do_not_deadlock() {
     let fixture = ClassroomFixture::create().await;
     let coteacher = fixture.create_coteacher().await;
-    let ClassroomFixture {
-        owner, classroom, ..
-    } = &fixture;
+    let ClassroomFixture { owner, classroom, .. } = &fixture;
     let other = TestClassroom::create(owner).await;
     other.add_coteacher(owner, &coteacher).await;
     let rename = json!({ "type": "update_teacher", "displayName": "Mr Okafor" });
 
     for _ in 0..20 {
-        let owner_operations = [
-            classroom.build_award(&[classroom.ana_id], 1),
-            other.build_award(&[other.ana_id], 1),
-        ];
-        let coteacher_operations = [
-            other.build_award(&[other.ana_id], 1),
-            add_client_id(rename.clone()),
-        ];
-        join!(
-            owner.apply_operations(&owner_operations),
-            coteacher.apply_operations(&coteacher_operations)
-        );
+        let owner_operations = [classroom.build_award(&[classroom.ana_id], 1), other.build_award(&[other.ana_id], 1)];
+        let coteacher_operations = [other.build_award(&[other.ana_id], 1), add_client_id(rename.clone())];
+        join!(owner.apply_operations(&owner_operations), coteacher.apply_operations(&coteacher_operations));
     }
 
     assert_eq!(other.get_earned_points(owner).await, [40, 0]);
@@ -72,16 +54,12 @@ async fn requests_that_name_classes_in_opposite_orders_do_not_deadlock() {
 async fn only_one_of_two_teachers_spends_the_same_points() {
     let fixture = ClassroomFixture::create().await;
     let coteacher = fixture.create_coteacher().await;
-    let ClassroomFixture {
-        owner, classroom, ..
-    } = &fixture;
+    let ClassroomFixture { owner, classroom, .. } = &fixture;
 
     for _ in 0..10 {
-        owner
-            .apply_operations(&[classroom.build_award(&[classroom.ana_id], 3)])
-            .await;
-        let requests = [owner, &coteacher]
-            .map(|teacher| teacher.post_operation(classroom.build_redemption(classroom.ana_id, 3)));
+        owner.apply_operations(&[classroom.build_award(&[classroom.ana_id], 3)]).await;
+        let requests =
+            [owner, &coteacher].map(|teacher| teacher.post_operation(classroom.build_redemption(classroom.ana_id, 3)));
         let mut outcomes = join_all(requests).await;
         outcomes.sort();
         assert_eq!(outcomes, ["applied", "insufficient_balance"]);
@@ -92,19 +70,12 @@ async fn only_one_of_two_teachers_spends_the_same_points() {
 async fn two_teachers_revoking_one_award_count_once() {
     let fixture = ClassroomFixture::create().await;
     let coteacher = fixture.create_coteacher().await;
-    let ClassroomFixture {
-        owner, classroom, ..
-    } = &fixture;
+    let ClassroomFixture { owner, classroom, .. } = &fixture;
     let award = classroom.build_award(&[classroom.ana_id], 2);
-    owner
-        .apply_operations(&[award.clone(), classroom.build_award(&[classroom.ana_id], 5)])
-        .await;
+    owner.apply_operations(&[award.clone(), classroom.build_award(&[classroom.ana_id], 5)]).await;
 
-    let outcomes = join_all(
-        [owner, &coteacher]
-            .map(|teacher| teacher.post_operation(classroom.build_revocation(&award))),
-    )
-    .await;
+    let outcomes =
+        join_all([owner, &coteacher].map(|teacher| teacher.post_operation(classroom.build_revocation(&award)))).await;
 
     assert_eq!(outcomes, ["applied"; 2]);
     assert_eq!(fixture.get_earned_points().await, [5, 0]);
@@ -114,15 +85,14 @@ async fn two_teachers_revoking_one_award_count_once() {
 async fn two_teachers_reassigning_one_award_move_it_once() {
     let fixture = ClassroomFixture::create().await;
     let coteacher = fixture.create_coteacher().await;
-    let ClassroomFixture {
-        owner, classroom, ..
-    } = &fixture;
+    let ClassroomFixture { owner, classroom, .. } = &fixture;
     let award = classroom.build_award(&[classroom.ana_id], 2);
     owner.post_operation(award.clone()).await;
 
-    join_all([owner, &coteacher].map(|teacher| {
-        teacher.post_operation(classroom.build_reassignment(&award, classroom.ben_id))
-    }))
+    join_all(
+        [owner, &coteacher]
+            .map(|teacher| teacher.post_operation(classroom.build_reassignment(&award, classroom.ben_id))),
+    )
     .await;
 
     assert_eq!(fixture.get_earned_points().await, [0, 2]);
@@ -133,31 +103,21 @@ async fn account_deletions_racing_awards_do_not_deadlock() {
     let server = TestServer::start().await;
 
     for _ in 0..10 {
-        let (first_teacher, second_teacher) =
-            join!(server.create_teacher(), server.create_teacher());
-        let (first_class, second_class) = join!(
-            TestClassroom::create(&first_teacher),
-            TestClassroom::create(&second_teacher)
-        );
-        first_class
-            .add_coteacher(&first_teacher, &second_teacher)
-            .await;
-        second_class
-            .add_coteacher(&second_teacher, &first_teacher)
-            .await;
-        let awards = [
-            (&first_teacher, &second_class),
-            (&second_teacher, &first_class),
-        ]
-        .map(|(teacher, classroom)| async {
-            loop {
-                let body = json!({ "operations": [classroom.build_award(&[classroom.ana_id], 1)] });
-                match teacher.client.post("/ops", body).await.status {
-                    200 => {}
-                    status => return status,
+        let (first_teacher, second_teacher) = join!(server.create_teacher(), server.create_teacher());
+        let (first_class, second_class) =
+            join!(TestClassroom::create(&first_teacher), TestClassroom::create(&second_teacher));
+        first_class.add_coteacher(&first_teacher, &second_teacher).await;
+        second_class.add_coteacher(&second_teacher, &first_teacher).await;
+        let awards =
+            [(&first_teacher, &second_class), (&second_teacher, &first_class)].map(|(teacher, classroom)| async {
+                loop {
+                    let body = json!({ "operations": [classroom.build_award(&[classroom.ana_id], 1)] });
+                    match teacher.client.post("/ops", body).await.status {
+                        200 => {}
+                        status => return status,
+                    }
                 }
-            }
-        });
+            });
         let deletions = [&first_teacher, &second_teacher].map(|teacher| async {
             assert_eq!(teacher.delete_account(PASSWORD).await.get_outcome(), "204");
         });
@@ -170,25 +130,16 @@ async fn account_deletions_racing_awards_do_not_deadlock() {
 
 #[tokio::test]
 async fn snapshot_is_consistent_during_writes() {
-    let ClassroomFixture {
-        server: _server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
+    let ClassroomFixture { server: _server, owner, classroom } = ClassroomFixture::create().await;
     let write_awards = async {
         for _ in 0..25 {
-            owner
-                .apply_operations(&[classroom.build_award(&[classroom.ana_id], 1)])
-                .await;
+            owner.apply_operations(&[classroom.build_award(&[classroom.ana_id], 1)]).await;
         }
     };
     let check_snapshots = async {
         for _ in 0..25 {
             let snapshot = classroom.get_snapshot(&owner).await;
-            assert_eq!(
-                snapshot["students"][0]["earnedPoints"],
-                snapshot["recentBatches"].as_array().unwrap().len()
-            );
+            assert_eq!(snapshot["students"][0]["earnedPoints"], snapshot["recentBatches"].as_array().unwrap().len());
         }
     };
 

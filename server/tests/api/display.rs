@@ -4,11 +4,7 @@ use crate::support::ClassroomFixture;
 
 #[tokio::test]
 async fn display_holds_only_opacity_nicknames_avatars_and_earned_points() {
-    let ClassroomFixture {
-        server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
+    let ClassroomFixture { server, owner, classroom } = ClassroomFixture::create().await;
     let operations = [
         classroom.build_award(&[classroom.ana_id], 5),
         classroom.build_redemption(classroom.ana_id, 3),
@@ -16,11 +12,7 @@ async fn display_holds_only_opacity_nicknames_avatars_and_earned_points() {
     ];
     owner.apply_operations(&operations).await;
 
-    let display = server
-        .client
-        .get(&classroom.get_display_path(&owner).await)
-        .await
-        .get_json();
+    let display = server.client.get(&classroom.get_display_path(&owner).await).await.get_json();
 
     assert_eq!(
         display,
@@ -30,23 +22,12 @@ async fn display_holds_only_opacity_nicknames_avatars_and_earned_points() {
 
 #[tokio::test]
 async fn display_of_a_class_without_students_is_empty() {
-    let ClassroomFixture {
-        server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
+    let ClassroomFixture { server, owner, classroom } = ClassroomFixture::create().await;
     owner
-        .apply_operations(
-            &[classroom.ana_id, classroom.ben_id]
-                .map(|id| classroom.build_student_archival(id, true)),
-        )
+        .apply_operations(&[classroom.ana_id, classroom.ben_id].map(|id| classroom.build_student_archival(id, true)))
         .await;
 
-    let display = server
-        .client
-        .get(&classroom.get_display_path(&owner).await)
-        .await
-        .get_json();
+    let display = server.client.get(&classroom.get_display_path(&owner).await).await.get_json();
 
     assert_eq!(display["students"], json!([]));
 }
@@ -56,17 +37,9 @@ async fn socket_sends_the_state_after_an_award() {
     let fixture = ClassroomFixture::create().await;
     let mut socket = fixture.classroom.connect_display(&fixture.owner).await;
 
-    fixture
-        .owner
-        .apply_operations(&[fixture
-            .classroom
-            .build_award(&[fixture.classroom.ana_id], 2)])
-        .await;
+    fixture.owner.apply_operations(&[fixture.classroom.build_award(&[fixture.classroom.ana_id], 2)]).await;
 
-    assert_eq!(
-        socket.receive_json().await["students"][0]["earnedPoints"],
-        2
-    );
+    assert_eq!(socket.receive_json().await["students"][0]["earnedPoints"], 2);
 }
 
 #[tokio::test]
@@ -75,21 +48,11 @@ async fn regenerating_the_token_voids_the_old_link_and_closes_its_socket() {
     let old_path = fixture.classroom.get_display_path(&fixture.owner).await;
     let mut socket = fixture.classroom.connect_display(&fixture.owner).await;
 
-    let response = fixture
-        .owner
-        .client
-        .post(&fixture.classroom.build_path("display-token"), json!({}))
-        .await;
+    let response = fixture.owner.client.post(&fixture.classroom.build_path("display-token"), json!({})).await;
 
     assert_eq!(socket.wait_for_close().await, Some(4404));
-    assert_eq!(
-        fixture.server.client.get(&old_path).await.get_outcome(),
-        "404 display_not_found"
-    );
-    assert_eq!(
-        response.get_json()["displayToken"],
-        fixture.get_snapshot().await["displayToken"]
-    );
+    assert_eq!(fixture.server.client.get(&old_path).await.get_outcome(), "404 display_not_found");
+    assert_eq!(response.get_json()["displayToken"], fixture.get_snapshot().await["displayToken"]);
 }
 
 #[tokio::test]
@@ -97,12 +60,7 @@ async fn deleting_the_class_closes_its_display() {
     let fixture = ClassroomFixture::create().await;
     let mut socket = fixture.classroom.connect_display(&fixture.owner).await;
 
-    fixture
-        .owner
-        .apply_operations(&[fixture
-            .classroom
-            .build_operation("delete_classroom", json!({}))])
-        .await;
+    fixture.owner.apply_operations(&[fixture.classroom.build_operation("delete_classroom", json!({}))]).await;
 
     assert_eq!(socket.wait_for_close().await, Some(4404));
 }

@@ -26,17 +26,10 @@ async fn award_notifies_every_member() {
         TestSocket::connect_to_events(&coteacher.client).await,
     ];
 
-    coteacher
-        .apply_operations(&[fixture
-            .classroom
-            .build_award(&[fixture.classroom.ana_id], 2)])
-        .await;
+    coteacher.apply_operations(&[fixture.classroom.build_award(&[fixture.classroom.ana_id], 2)]).await;
 
     for mut socket in sockets {
-        assert_eq!(
-            socket.receive_json().await,
-            json!({ "type": "sync_required" })
-        );
+        assert_eq!(socket.receive_json().await, json!({ "type": "sync_required" }));
     }
 }
 
@@ -46,21 +39,10 @@ async fn invitee_is_notified_of_the_invitation_and_of_nothing_before_it() {
     let invitee = fixture.server.create_teacher().await;
     let mut socket = TestSocket::connect_to_events(&invitee.client).await;
 
-    fixture
-        .owner
-        .apply_operations(&[fixture
-            .classroom
-            .build_award(&[fixture.classroom.ana_id], 2)])
-        .await;
-    fixture
-        .classroom
-        .invite_teacher(&fixture.owner, &invitee.email)
-        .await;
+    fixture.owner.apply_operations(&[fixture.classroom.build_award(&[fixture.classroom.ana_id], 2)]).await;
+    fixture.classroom.invite_teacher(&fixture.owner, &invitee.email).await;
 
-    assert_eq!(
-        socket.receive_json().await,
-        json!({ "type": "invitation_received" })
-    );
+    assert_eq!(socket.receive_json().await, json!({ "type": "invitation_received" }));
 }
 
 #[tokio::test]
@@ -69,15 +51,9 @@ async fn removed_coteacher_is_notified() {
     let coteacher = fixture.create_coteacher().await;
     let mut socket = TestSocket::connect_to_events(&coteacher.client).await;
 
-    fixture
-        .classroom
-        .remove_member(&fixture.owner, &coteacher)
-        .await;
+    fixture.classroom.remove_member(&fixture.owner, &coteacher).await;
 
-    assert_eq!(
-        socket.receive_json().await,
-        json!({ "type": "sync_required" })
-    );
+    assert_eq!(socket.receive_json().await, json!({ "type": "sync_required" }));
 }
 
 #[tokio::test]
@@ -101,38 +77,19 @@ async fn each_way_of_ending_a_session_closes_its_socket() {
     assert_eq!(socket.wait_for_close().await, Some(4401), "sign-out");
 
     let mut socket = TestSocket::connect_to_events(&teacher.add_device().await).await;
-    teacher
-        .client
-        .post(
-            "/account/password",
-            json!({ "currentPassword": PASSWORD, "newPassword": PASSWORD }),
-        )
-        .await;
+    teacher.client.post("/account/password", json!({ "currentPassword": PASSWORD, "newPassword": PASSWORD })).await;
     assert_eq!(socket.wait_for_close().await, Some(4401), "password change");
 
     let mut socket = TestSocket::connect_to_events(&teacher.client).await;
-    server
-        .client
-        .post("/auth/forgot", json!({ "email": teacher.email }))
-        .await;
+    server.client.post("/auth/forgot", json!({ "email": teacher.email })).await;
     let code = server.smtp.receive_mail().await.get_code();
-    server
-        .client
-        .post(
-            "/auth/reset",
-            json!({ "email": teacher.email, "code": code, "password": PASSWORD }),
-        )
-        .await;
+    server.client.post("/auth/reset", json!({ "email": teacher.email, "code": code, "password": PASSWORD })).await;
     assert_eq!(socket.wait_for_close().await, Some(4401), "reset");
 
     let teacher = server.create_teacher().await;
     let mut socket = TestSocket::connect_to_events(&teacher.client).await;
     teacher.delete_account(PASSWORD).await;
-    assert_eq!(
-        socket.wait_for_close().await,
-        Some(4401),
-        "account deletion"
-    );
+    assert_eq!(socket.wait_for_close().await, Some(4401), "account deletion");
 }
 
 #[tokio::test]
@@ -169,35 +126,22 @@ async fn client_that_answers_pings_stays_connected() {
     let (_fixture, mut socket) = connect_display_with_short_timeout().await;
 
     for _ in 0..3 {
-        assert!(matches!(
-            socket.receive_message().await,
-            Some(Message::Ping(_))
-        ));
+        assert!(matches!(socket.receive_message().await, Some(Message::Ping(_))));
     }
 }
 
 #[tokio::test]
 async fn client_that_sends_pongs_but_never_reads_is_dropped() {
     let (fixture, mut socket) = connect_display_with_short_timeout().await;
-    let ClassroomFixture {
-        owner, classroom, ..
-    } = &fixture;
+    let ClassroomFixture { owner, classroom, .. } = &fixture;
     // The longest nicknames make each message 70 KB, which soon fills the TCP buffers.
     let nickname = format!("a{}", "\u{301}".repeat(31)).repeat(20);
-    let creations: Vec<_> = (0..58)
-        .map(|_| classroom.build_student_creation(Uuid::new_v4(), &nickname))
-        .collect();
+    let creations: Vec<_> = (0..58).map(|_| classroom.build_student_creation(Uuid::new_v4(), &nickname)).collect();
     owner.apply_operations(&creations).await;
 
     wait_until(async || {
-        owner
-            .apply_operations(&[classroom.build_award(&[classroom.ana_id], 1)])
-            .await;
-        socket
-            .stream
-            .send(Message::Pong(Default::default()))
-            .await
-            .is_err()
+        owner.apply_operations(&[classroom.build_award(&[classroom.ana_id], 1)]).await;
+        socket.stream.send(Message::Pong(Default::default())).await.is_err()
     })
     .await;
 }

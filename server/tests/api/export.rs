@@ -12,21 +12,13 @@ async fn export_lists_awards_and_redemptions_in_local_time() {
         classroom.build_award_at("2026-06-07T20:30:00Z", 5),
         revoked_award.clone(),
         classroom.build_revocation(&revoked_award),
-        with_fields(
-            classroom.build_redemption(classroom.ana_id, 3),
-            json!({ "createdAt": "2026-06-07T20:45:00Z" }),
-        ),
+        with_fields(classroom.build_redemption(classroom.ana_id, 3), json!({ "createdAt": "2026-06-07T20:45:00Z" })),
     ];
     fixture.owner.apply_operations(&operations).await;
 
-    let response = fixture
-        .get_resource("export?timeZone=Pacific/Auckland")
-        .await;
+    let response = fixture.get_resource("export?timeZone=Pacific/Auckland").await;
 
-    assert_eq!(
-        response.get_header("content-type"),
-        "text/csv; charset=utf-8"
-    );
+    assert_eq!(response.get_header("content-type"), "text/csv; charset=utf-8");
     assert_eq!(
         response.text,
         "\u{feff}Date,Time,Student,Type,Behaviour or reward,Points,Teacher,Taken back\r\n\
@@ -44,32 +36,22 @@ async fn nicknames_stay_text_in_a_spreadsheet() {
         let id = Uuid::new_v4();
         fixture
             .owner
-            .apply_operations(&[
-                classroom.build_student_creation(id, nickname),
-                classroom.build_award(&[id], 1),
-            ])
+            .apply_operations(&[classroom.build_student_creation(id, nickname), classroom.build_award(&[id], 1)])
             .await;
     }
 
     let text = fixture.get_resource("export?timeZone=UTC").await.text;
 
-    let cells: Vec<_> = csv::Reader::from_reader(text.as_bytes())
-        .records()
-        .map(|record| record.unwrap()[2].to_owned())
-        .collect();
-    assert_eq!(
-        cells,
-        ["'=Max", "'+Max", "'-Max", "'@Max", "Jo \"JJ\", K", "小明"]
-    );
+    let cells: Vec<_> =
+        csv::Reader::from_reader(text.as_bytes()).records().map(|record| record.unwrap()[2].to_owned()).collect();
+    assert_eq!(cells, ["'=Max", "'+Max", "'-Max", "'@Max", "Jo \"JJ\", K", "小明"]);
 }
 
 #[tokio::test]
 async fn export_of_several_chunks_has_every_row() {
     let fixture = ClassroomFixture::create().await;
     let classroom = &fixture.classroom;
-    let awards: Vec<_> = (0..800)
-        .map(|_| classroom.build_award(&[classroom.ana_id, classroom.ben_id], 1))
-        .collect();
+    let awards: Vec<_> = (0..800).map(|_| classroom.build_award(&[classroom.ana_id, classroom.ben_id], 1)).collect();
     fixture.owner.apply_operations(&awards).await;
 
     let text = fixture.get_resource("export?timeZone=UTC").await.text;

@@ -6,8 +6,8 @@ use serde_json::{Value, json};
 use tokio::{join, task::yield_now};
 
 use crate::support::{
-    ApiClient, ClassroomFixture, ServerProcess, TestClassroom, TestDatabase, TestSocket,
-    TestTeacher, wait_for, wait_until,
+    ApiClient, ClassroomFixture, ServerProcess, TestClassroom, TestDatabase, TestSocket, TestTeacher, wait_for,
+    wait_until,
 };
 
 const DEVICE_COUNT: usize = 6;
@@ -24,12 +24,7 @@ struct Load<'a> {
 
 impl<'a> Load<'a> {
     fn new(owner: &TestTeacher, classroom: &'a TestClassroom) -> Self {
-        Self {
-            classroom,
-            client: owner.client.clone().into(),
-            acknowledged_count: 0.into(),
-            is_stopped: false.into(),
-        }
+        Self { classroom, client: owner.client.clone().into(), acknowledged_count: 0.into(), is_stopped: false.into() }
     }
 
     /// Runs the devices while `cause_fault` is called `FAULT_COUNT` times.
@@ -42,10 +37,7 @@ impl<'a> Load<'a> {
             self.wait_for_more_awards().await;
             self.is_stopped.set(true);
         };
-        join!(
-            join_all((0..DEVICE_COUNT).map(|_| self.run_device())),
-            cause_faults
-        );
+        join!(join_all((0..DEVICE_COUNT).map(|_| self.run_device())), cause_faults);
     }
 
     async fn wait_for_more_awards(&self) {
@@ -55,8 +47,7 @@ impl<'a> Load<'a> {
 
     async fn run_device(&self) {
         while !self.is_stopped.get() {
-            let body =
-                json!({ "operations": [self.classroom.build_award(&[self.classroom.ana_id], 1)] });
+            let body = json!({ "operations": [self.classroom.build_award(&[self.classroom.ana_id], 1)] });
             let response = wait_for(self.send_until_answered(&body)).await;
             assert_eq!(response["results"][0]["status"], "applied");
             self.acknowledged_count.update(|count| count + 1);
@@ -65,11 +56,7 @@ impl<'a> Load<'a> {
 
     async fn send_until_answered(&self, body: &Value) -> Value {
         loop {
-            let request = self
-                .client
-                .borrow()
-                .build_request(Method::POST, "/ops")
-                .json(body);
+            let request = self.client.borrow().build_request(Method::POST, "/ops").json(body);
             match async { request.send().await?.error_for_status()?.json().await }.await {
                 Ok(response) => return response,
                 Err(error) => assert!(error.status().is_none_or(|status| status == 503), "{error}"),
@@ -90,108 +77,63 @@ async fn acknowledged_awards_exist_exactly_once_after_sigkill_under_load() {
     load.run_with_faults(async || {
         let replacement = ServerProcess::start(&database.url).await;
         std::mem::replace(&mut process, replacement).kill().await;
-        load.client
-            .replace(owner.on_instance(&process.client).client);
+        load.client.replace(owner.on_instance(&process.client).client);
     })
     .await;
 
     let expected_count = load.acknowledged_count.get() as i64;
-    assert_eq!(
-        classroom
-            .get_earned_points(&owner.on_instance(&process.client))
-            .await,
-        [expected_count, 0]
-    );
+    assert_eq!(classroom.get_earned_points(&owner.on_instance(&process.client)).await, [expected_count, 0]);
     assert_eq!(database.count_rows("awards").await, expected_count);
 }
 
 #[tokio::test]
 async fn acknowledged_awards_exist_exactly_once_after_database_connections_are_cut_under_load() {
-    let ClassroomFixture {
-        server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
+    let ClassroomFixture { server, owner, classroom } = ClassroomFixture::create().await;
     let load = Load::new(&owner, &classroom);
 
-    load.run_with_faults(async || server.database.terminate_connections().await)
-        .await;
+    load.run_with_faults(async || server.database.terminate_connections().await).await;
 
     let expected_count = load.acknowledged_count.get() as i64;
-    assert_eq!(
-        classroom.get_earned_points(&owner).await,
-        [expected_count, 0]
-    );
+    assert_eq!(classroom.get_earned_points(&owner).await, [expected_count, 0]);
     assert_eq!(server.database.count_rows("awards").await, expected_count);
 }
 
 #[tokio::test]
 async fn award_through_one_instance_reaches_devices_and_displays_on_another() {
-    let ClassroomFixture {
-        server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
+    let ClassroomFixture { server, owner, classroom } = ClassroomFixture::create().await;
     let remote_owner = owner.on_instance(&server.start_second_instance().await);
     let mut device = TestSocket::connect_to_events(&remote_owner.client).await;
     let mut display = classroom.connect_display(&remote_owner).await;
 
-    owner
-        .apply_operations(&[classroom.build_award(&[classroom.ana_id], 2)])
-        .await;
+    owner.apply_operations(&[classroom.build_award(&[classroom.ana_id], 2)]).await;
 
-    assert_eq!(
-        device.receive_json().await,
-        json!({ "type": "sync_required" })
-    );
-    assert_eq!(
-        display.receive_json().await["students"][0]["earnedPoints"],
-        2
-    );
+    assert_eq!(device.receive_json().await, json!({ "type": "sync_required" }));
+    assert_eq!(display.receive_json().await["students"][0]["earnedPoints"], 2);
 }
 
 #[tokio::test]
 async fn open_sockets_resume_across_instances_after_database_connections_are_cut() {
-    let ClassroomFixture {
-        server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
+    let ClassroomFixture { server, owner, classroom } = ClassroomFixture::create().await;
     let remote_owner = owner.on_instance(&server.start_second_instance().await);
     let mut display = classroom.connect_display(&remote_owner).await;
     let load = Load::new(&owner, &classroom);
 
-    load.run_with_faults(async || server.database.terminate_connections().await)
-        .await;
+    load.run_with_faults(async || server.database.terminate_connections().await).await;
 
     let awarded_points = load.acknowledged_count.get();
-    display
-        .wait_for_json(|state| state["students"][0]["earnedPoints"] == awarded_points)
-        .await;
-    owner
-        .apply_operations(&[classroom.build_award(&[classroom.ben_id], 2)])
-        .await;
-    assert_eq!(
-        display.receive_json().await["students"][1]["earnedPoints"],
-        2
-    );
+    display.wait_for_json(|state| state["students"][0]["earnedPoints"] == awarded_points).await;
+    owner.apply_operations(&[classroom.build_award(&[classroom.ben_id], 2)]).await;
+    assert_eq!(display.receive_json().await["students"][1]["earnedPoints"], 2);
 }
 
 #[tokio::test]
 async fn duplicate_sent_to_two_instances_at_once_awards_points_once() {
-    let ClassroomFixture {
-        server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
+    let ClassroomFixture { server, owner, classroom } = ClassroomFixture::create().await;
     let remote_owner = owner.on_instance(&server.start_second_instance().await);
 
     for _ in 0..20 {
         let operations = [classroom.build_award(&[classroom.ana_id], 1)];
-        join!(
-            owner.apply_operations(&operations),
-            remote_owner.apply_operations(&operations)
-        );
+        join!(owner.apply_operations(&operations), remote_owner.apply_operations(&operations));
     }
 
     assert_eq!(classroom.get_earned_points(&owner).await, [20, 0]);

@@ -10,92 +10,50 @@ fn build_classroom_creation() -> Value {
     add_client_id(json!({ "type": "create_classroom", "classId": Uuid::new_v4(), "name": "5A" }))
 }
 
-async fn apply_repeatedly(
-    teacher: &TestTeacher,
-    count: usize,
-    build_operation: impl Fn() -> Value,
-) {
-    teacher
-        .apply_operations(&(0..count).map(|_| build_operation()).collect::<Vec<_>>())
-        .await;
+async fn apply_repeatedly(teacher: &TestTeacher, count: usize, build_operation: impl Fn() -> Value) {
+    teacher.apply_operations(&(0..count).map(|_| build_operation()).collect::<Vec<_>>()).await;
 }
 
 #[tokio::test]
 async fn each_class_limit_holds_when_two_teachers_race_for_the_last_item() {
     let fixture = ClassroomFixture::create().await;
     let coteacher = fixture.create_coteacher().await;
-    let ClassroomFixture {
-        owner, classroom, ..
-    } = &fixture;
+    let ClassroomFixture { owner, classroom, .. } = &fixture;
     let cases: [(&str, usize, &dyn Fn() -> Value); 4] = [
-        ("students", 60 - 2, &|| {
-            classroom.build_student_creation(Uuid::new_v4(), "Cai")
-        }),
-        ("groups", 20, &|| {
-            classroom.build_group_creation(Uuid::new_v4())
-        }),
-        ("behaviours", 100 - 1, &|| {
-            classroom.build_behaviour_creation(Uuid::new_v4())
-        }),
-        ("rewards", 100 - 1, &|| {
-            classroom.build_reward_creation(Uuid::new_v4())
-        }),
+        ("students", 60 - 2, &|| classroom.build_student_creation(Uuid::new_v4(), "Cai")),
+        ("groups", 20, &|| classroom.build_group_creation(Uuid::new_v4())),
+        ("behaviours", 100 - 1, &|| classroom.build_behaviour_creation(Uuid::new_v4())),
+        ("rewards", 100 - 1, &|| classroom.build_reward_creation(Uuid::new_v4())),
     ];
 
     for (limit_name, remaining_count, build_operation) in cases {
         apply_repeatedly(owner, remaining_count - 1, build_operation).await;
-        let mut outcomes =
-            join_all([owner, &coteacher].map(|teacher| teacher.post_operation(build_operation())))
-                .await;
+        let mut outcomes = join_all([owner, &coteacher].map(|teacher| teacher.post_operation(build_operation()))).await;
         outcomes.sort();
-        assert_eq!(
-            outcomes,
-            ["applied", &format!("limit_exceeded {limit_name}")]
-        );
+        assert_eq!(outcomes, ["applied", &format!("limit_exceeded {limit_name}")]);
     }
 }
 
 #[tokio::test]
 async fn archived_student_counts_only_once_restored() {
-    let ClassroomFixture {
-        server: _server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
-    owner
-        .apply_operations(&[classroom.build_student_archival(classroom.ana_id, true)])
-        .await;
-    apply_repeatedly(&owner, 59, || {
-        classroom.build_student_creation(Uuid::new_v4(), "Cai")
-    })
-    .await;
+    let ClassroomFixture { server: _server, owner, classroom } = ClassroomFixture::create().await;
+    owner.apply_operations(&[classroom.build_student_archival(classroom.ana_id, true)]).await;
+    apply_repeatedly(&owner, 59, || classroom.build_student_creation(Uuid::new_v4(), "Cai")).await;
 
-    let outcome = owner
-        .post_operation(classroom.build_student_archival(classroom.ana_id, false))
-        .await;
+    let outcome = owner.post_operation(classroom.build_student_archival(classroom.ana_id, false)).await;
 
     assert_eq!(outcome, "limit_exceeded students");
 }
 
 #[tokio::test]
 async fn tool_list_holds_50_items() {
-    let ClassroomFixture {
-        server: _server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
+    let ClassroomFixture { server: _server, owner, classroom } = ClassroomFixture::create().await;
 
     let operations = [50, 51].map(|count| {
-        classroom.build_operation(
-            "set_tool_list",
-            json!({ "kind": "game", "items": vec!["Bingo"; count] }),
-        )
+        classroom.build_operation("set_tool_list", json!({ "kind": "game", "items": vec!["Bingo"; count] }))
     });
 
-    assert_eq!(
-        owner.post_operations(&operations).await,
-        ["applied", "limit_exceeded tool_list_items"]
-    );
+    assert_eq!(owner.post_operations(&operations).await, ["applied", "limit_exceeded tool_list_items"]);
 }
 
 #[tokio::test]
@@ -105,39 +63,21 @@ async fn creation_racing_an_invitation_never_gives_51_classes() {
     for _ in 0..5 {
         let teacher = server.create_teacher().await;
         apply_repeatedly(&teacher, 49, build_classroom_creation).await;
-        let invitation = TestClassroom::create(&owner)
-            .await
-            .invite_teacher(&owner, &teacher.email)
-            .await
-            .get_json();
+        let invitation = TestClassroom::create(&owner).await.invite_teacher(&owner, &teacher.email).await.get_json();
 
-        join!(
-            teacher.accept_invitation(&invitation["code"]),
-            teacher.post_operation(build_classroom_creation())
-        );
+        join!(teacher.accept_invitation(&invitation["code"]), teacher.post_operation(build_classroom_creation()));
 
-        assert_eq!(
-            teacher.sync().await["classIds"].as_array().unwrap().len(),
-            50
-        );
+        assert_eq!(teacher.sync().await["classIds"].as_array().unwrap().len(), 50);
     }
 }
 
 #[tokio::test]
 async fn restoring_a_class_respects_the_owner_limit() {
-    let ClassroomFixture {
-        server: _server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
-    owner
-        .apply_operations(&[classroom.build_operation("delete_classroom", json!({}))])
-        .await;
+    let ClassroomFixture { server: _server, owner, classroom } = ClassroomFixture::create().await;
+    owner.apply_operations(&[classroom.build_operation("delete_classroom", json!({}))]).await;
     apply_repeatedly(&owner, 50, build_classroom_creation).await;
 
-    let outcome = owner
-        .post_operation(classroom.build_operation("restore_classroom", json!({})))
-        .await;
+    let outcome = owner.post_operation(classroom.build_operation("restore_classroom", json!({}))).await;
 
     assert_eq!(outcome, "limit_exceeded classrooms");
 }
@@ -148,34 +88,17 @@ async fn restorable_class_counts_for_its_coteacher() {
     let coteacher = fixture.create_coteacher().await;
     apply_repeatedly(&coteacher, 49, build_classroom_creation).await;
 
-    fixture
-        .owner
-        .apply_operations(&[fixture
-            .classroom
-            .build_operation("delete_classroom", json!({}))])
-        .await;
+    fixture.owner.apply_operations(&[fixture.classroom.build_operation("delete_classroom", json!({}))]).await;
 
-    assert_eq!(
-        coteacher.post_operation(build_classroom_creation()).await,
-        "limit_exceeded classrooms"
-    );
+    assert_eq!(coteacher.post_operation(build_classroom_creation()).await, "limit_exceeded classrooms");
 }
 
 #[tokio::test]
 async fn request_with_201_operations_is_refused_and_names_the_limit() {
-    let ClassroomFixture {
-        server: _server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
-    let operations: Vec<_> = (0..201)
-        .map(|_| classroom.build_award(&[classroom.ana_id], 1))
-        .collect();
+    let ClassroomFixture { server: _server, owner, classroom } = ClassroomFixture::create().await;
+    let operations: Vec<_> = (0..201).map(|_| classroom.build_award(&[classroom.ana_id], 1)).collect();
 
-    let response = owner
-        .client
-        .post("/ops", json!({ "operations": operations }))
-        .await;
+    let response = owner.client.post("/ops", json!({ "operations": operations })).await;
 
     assert_eq!(response.get_outcome(), "413 payload_too_large");
     assert!(response.text.contains("200"));
@@ -186,11 +109,7 @@ async fn request_with_201_operations_is_refused_and_names_the_limit() {
 async fn body_over_1_mb_is_refused_and_names_the_limit() {
     let fixture = ClassroomFixture::create().await;
 
-    let response = fixture
-        .owner
-        .client
-        .send_text(Method::POST, "/ops", " ".repeat(1024 * 1024 + 1))
-        .await;
+    let response = fixture.owner.client.send_text(Method::POST, "/ops", " ".repeat(1024 * 1024 + 1)).await;
 
     assert_eq!(response.get_outcome(), "413 payload_too_large");
     assert!(response.text.contains("1 MB"));

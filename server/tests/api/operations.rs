@@ -6,16 +6,10 @@ use crate::support::{ClassroomFixture, add_client_id, get_field_values, with_fie
 
 #[tokio::test]
 async fn duplicate_client_id_awards_points_once() {
-    let ClassroomFixture {
-        server: _server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
+    let ClassroomFixture { server: _server, owner, classroom } = ClassroomFixture::create().await;
     let award = classroom.build_award(&[classroom.ana_id], 2);
 
-    owner
-        .apply_operations(&[award.clone(), award.clone()])
-        .await;
+    owner.apply_operations(&[award.clone(), award.clone()]).await;
     let snapshot = classroom.get_snapshot(&owner).await;
     owner.apply_operations(&[award]).await;
 
@@ -25,54 +19,29 @@ async fn duplicate_client_id_awards_points_once() {
 
 #[tokio::test]
 async fn repeated_rejection_stays_rejected_when_it_would_now_succeed() {
-    let ClassroomFixture {
-        server: _server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
+    let ClassroomFixture { server: _server, owner, classroom } = ClassroomFixture::create().await;
     let redemption = classroom.build_redemption(classroom.ana_id, 3);
     owner.post_operation(redemption.clone()).await;
-    owner
-        .apply_operations(&[classroom.build_award(&[classroom.ana_id], 5)])
-        .await;
+    owner.apply_operations(&[classroom.build_award(&[classroom.ana_id], 5)]).await;
 
-    assert_eq!(
-        owner.post_operation(redemption).await,
-        "insufficient_balance"
-    );
+    assert_eq!(owner.post_operation(redemption).await, "insufficient_balance");
 }
 
 #[tokio::test]
 async fn recorded_result_is_returned_before_any_other_check() {
-    let ClassroomFixture {
-        server: _server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
+    let ClassroomFixture { server: _server, owner, classroom } = ClassroomFixture::create().await;
     let award = classroom.build_award(&[classroom.ana_id], 2);
-    owner
-        .apply_operations(&[
-            award.clone(),
-            classroom.build_operation("delete_classroom", json!({})),
-        ])
-        .await;
+    owner.apply_operations(&[award.clone(), classroom.build_operation("delete_classroom", json!({}))]).await;
 
     assert_eq!(owner.post_operation(award.clone()).await, "applied");
-    assert_eq!(
-        owner
-            .post_operation(json!({ "clientId": award["clientId"] }))
-            .await,
-        "applied"
-    );
+    assert_eq!(owner.post_operation(json!({ "clientId": award["clientId"] })).await, "applied");
 }
 
 #[tokio::test]
 async fn client_ids_are_scoped_to_the_teacher() {
     let fixture = ClassroomFixture::create().await;
     let coteacher = fixture.create_coteacher().await;
-    let award = fixture
-        .classroom
-        .build_award(&[fixture.classroom.ana_id], 2);
+    let award = fixture.classroom.build_award(&[fixture.classroom.ana_id], 2);
     let coteacher_award = with_fields(award.clone(), json!({ "batchId": Uuid::new_v4() }));
 
     fixture.owner.apply_operations(&[award]).await;
@@ -83,54 +52,26 @@ async fn client_ids_are_scoped_to_the_teacher() {
 
 #[tokio::test]
 async fn malformed_operations_do_not_block_those_behind_them() {
-    let ClassroomFixture {
-        server: _server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
-    let half_emoji = classroom
-        .build_student_creation(Uuid::new_v4(), "NAME")
-        .to_string()
-        .replace("NAME", r"\ud83d");
+    let ClassroomFixture { server: _server, owner, classroom } = ClassroomFixture::create().await;
+    let half_emoji = classroom.build_student_creation(Uuid::new_v4(), "NAME").to_string().replace("NAME", r"\ud83d");
     let unknown_type = classroom.build_operation("deduct_points", json!({}));
     let award = classroom.build_award(&[classroom.ana_id], 2);
-    let body = format!(
-        r#"{{"operations": [null, 7, {{}}, {{"clientId": "x"}}, {half_emoji}, {unknown_type}, {award}]}}"#
-    );
+    let body =
+        format!(r#"{{"operations": [null, 7, {{}}, {{"clientId": "x"}}, {half_emoji}, {unknown_type}, {award}]}}"#);
 
-    let results = owner
-        .client
-        .send_text(Method::POST, "/ops", body)
-        .await
-        .get_json()["results"]
-        .take();
+    let results = owner.client.send_text(Method::POST, "/ops", body).await.get_json()["results"].take();
 
     let invalid = "invalid_operation";
-    assert_eq!(
-        get_field_values(&results, "code"),
-        json!([invalid, invalid, invalid, invalid, invalid, invalid, null])
-    );
+    assert_eq!(get_field_values(&results, "code"), json!([invalid, invalid, invalid, invalid, invalid, invalid, null]));
     assert!(
-        half_emoji.contains(
-            results[4]["clientId"]
-                .as_str()
-                .unwrap()
-                .parse::<Uuid>()
-                .unwrap()
-                .to_string()
-                .as_str()
-        )
+        half_emoji.contains(results[4]["clientId"].as_str().unwrap().parse::<Uuid>().unwrap().to_string().as_str())
     );
     assert_eq!(classroom.get_earned_points(&owner).await, [2, 0]);
 }
 
 #[tokio::test]
 async fn constraint_violation_rejects_only_its_own_operation() {
-    let ClassroomFixture {
-        server: _server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
+    let ClassroomFixture { server: _server, owner, classroom } = ClassroomFixture::create().await;
     let award = classroom.build_award(&[classroom.ana_id], 2);
     let operations = [
         award.clone(),
@@ -141,25 +82,13 @@ async fn constraint_violation_rejects_only_its_own_operation() {
 
     let outcomes = owner.post_operations(&operations).await;
 
-    assert_eq!(
-        outcomes,
-        [
-            "applied",
-            "invalid_operation",
-            "entity_not_found",
-            "applied"
-        ]
-    );
+    assert_eq!(outcomes, ["applied", "invalid_operation", "entity_not_found", "applied"]);
     assert_eq!(classroom.get_earned_points(&owner).await, [2, 1]);
 }
 
 #[tokio::test]
 async fn deleted_class_rejects_operations_until_it_is_restored() {
-    let ClassroomFixture {
-        server: _server,
-        owner,
-        classroom,
-    } = ClassroomFixture::create().await;
+    let ClassroomFixture { server: _server, owner, classroom } = ClassroomFixture::create().await;
     let operations = [
         classroom.build_operation("delete_classroom", json!({})),
         classroom.build_award(&[classroom.ana_id], 2),
@@ -167,8 +96,5 @@ async fn deleted_class_rejects_operations_until_it_is_restored() {
         classroom.build_award(&[classroom.ana_id], 1),
     ];
 
-    assert_eq!(
-        owner.post_operations(&operations).await,
-        ["applied", "class_not_found", "applied", "applied"]
-    );
+    assert_eq!(owner.post_operations(&operations).await, ["applied", "class_not_found", "applied", "applied"]);
 }

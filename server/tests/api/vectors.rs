@@ -49,16 +49,10 @@ fn assert_subset(actual: &Value, expected: &Value, path: &str) {
 #[tokio::test]
 async fn server_produces_the_snapshot_of_every_shared_vector() {
     let server = TestServer::start().await;
-    let paths: Vec<_> = fs::read_dir(VECTOR_DIRECTORY)
-        .unwrap()
-        .map(|entry| entry.unwrap().path())
-        .collect();
+    let paths: Vec<_> = fs::read_dir(VECTOR_DIRECTORY).unwrap().map(|entry| entry.unwrap().path()).collect();
     assert!(!paths.is_empty());
 
-    for path in paths.iter().filter(|path| {
-        path.extension()
-            .is_some_and(|extension| extension == "json")
-    }) {
+    for path in paths.iter().filter(|path| path.extension().is_some_and(|extension| extension == "json")) {
         let file: VectorFile = serde_json::from_str(&fs::read_to_string(path).unwrap()).unwrap();
         for vector in file.vectors {
             // The vectors reuse ids.
@@ -66,26 +60,12 @@ async fn server_produces_the_snapshot_of_every_shared_vector() {
             let teacher = server.create_teacher().await;
             let operations = [file.setup_operations.clone(), vector.operations].concat();
 
-            teacher
-                .apply_operations(
-                    &operations
-                        .into_iter()
-                        .map(add_client_id)
-                        .collect::<Vec<_>>(),
-                )
-                .await;
+            teacher.apply_operations(&operations.into_iter().map(add_client_id).collect::<Vec<_>>()).await;
 
             let mut actual = teacher.sync().await;
             actual["classroom"] = json!(actual["classrooms"].get(0));
-            let expected = vector
-                .expected
-                .to_string()
-                .replace("$teacherId", &teacher.id);
-            assert_subset(
-                &actual,
-                &serde_json::from_str(&expected).unwrap(),
-                &vector.name,
-            );
+            let expected = vector.expected.to_string().replace("$teacherId", &teacher.id);
+            assert_subset(&actual, &serde_json::from_str(&expected).unwrap(), &vector.name);
         }
     }
 }

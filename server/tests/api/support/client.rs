@@ -21,29 +21,16 @@ pub struct ApiResponse {
 
 impl ApiClient {
     pub fn new(address: SocketAddr) -> Self {
-        let http = reqwest::Client::builder()
-            .no_proxy()
-            .timeout(WAIT_TIMEOUT)
-            .build()
-            .unwrap();
-        Self {
-            http,
-            address,
-            token: None,
-        }
+        let http = reqwest::Client::builder().no_proxy().timeout(WAIT_TIMEOUT).build().unwrap();
+        Self { http, address, token: None }
     }
 
     pub fn with_token(&self, token: &str) -> Self {
-        Self {
-            token: Some(token.to_owned()),
-            ..self.clone()
-        }
+        Self { token: Some(token.to_owned()), ..self.clone() }
     }
 
     pub fn build_request(&self, method: Method, path: &str) -> RequestBuilder {
-        let request = self
-            .http
-            .request(method, format!("http://{}{path}", self.address));
+        let request = self.http.request(method, format!("http://{}{path}", self.address));
         match &self.token {
             Some(token) => request.bearer_auth(token),
             None => request,
@@ -55,12 +42,8 @@ impl ApiClient {
     }
 
     pub async fn send_text(&self, method: Method, path: &str, body: String) -> ApiResponse {
-        ApiResponse::receive(
-            self.build_request(method, path)
-                .header("content-type", "application/json")
-                .body(body),
-        )
-        .await
+        ApiResponse::receive(self.build_request(method, path).header("content-type", "application/json").body(body))
+            .await
     }
 
     pub async fn get(&self, path: &str) -> ApiResponse {
@@ -80,11 +63,7 @@ impl ApiResponse {
     pub async fn receive(request: RequestBuilder) -> Self {
         let response = request.send().await.unwrap();
         let (status, headers) = (response.status().as_u16(), response.headers().clone());
-        Self {
-            status,
-            headers,
-            text: String::from_utf8(response.bytes().await.unwrap().into()).unwrap(),
-        }
+        Self { status, headers, text: String::from_utf8(response.bytes().await.unwrap().into()).unwrap() }
     }
 
     /// Returns the body of a successful response.

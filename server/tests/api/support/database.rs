@@ -14,20 +14,11 @@ pub struct TestDatabase {
 impl TestDatabase {
     pub async fn create() -> Self {
         let name = format!("tallywood_test_{}", Uuid::new_v4().simple());
-        execute_on_base_database(format!("CREATE DATABASE {name}"))
-            .await
-            .unwrap();
+        execute_on_base_database(format!("CREATE DATABASE {name}")).await.unwrap();
         let mut url = Url::parse(&get_base_url()).unwrap();
         url.set_path(&name);
-        let pool = PgPoolOptions::new()
-            .max_connections(2)
-            .connect_lazy(url.as_str())
-            .unwrap();
-        Self {
-            name,
-            url: url.into(),
-            pool,
-        }
+        let pool = PgPoolOptions::new().max_connections(2).connect_lazy(url.as_str()).unwrap();
+        Self { name, url: url.into(), pool }
     }
 
     pub async fn execute(&self, sql: &'static str) {
@@ -54,9 +45,7 @@ impl Drop for TestDatabase {
         let sql = format!("DROP DATABASE {} WITH (FORCE)", self.name);
         // `drop` cannot await, and a runtime cannot start on a thread that already runs one.
         let cleanup = thread::spawn(|| {
-            let runtime = tokio::runtime::Builder::new_current_thread()
-                .enable_all()
-                .build()?;
+            let runtime = tokio::runtime::Builder::new_current_thread().enable_all().build()?;
             runtime.block_on(execute_on_base_database(sql))
         });
         if let Err(error) = cleanup.join().unwrap() {
@@ -66,14 +55,11 @@ impl Drop for TestDatabase {
 }
 
 fn get_base_url() -> String {
-    env::var("DATABASE_URL")
-        .expect("DATABASE_URL must name an existing database, for a role with CREATEDB")
+    env::var("DATABASE_URL").expect("DATABASE_URL must name an existing database, for a role with CREATEDB")
 }
 
 async fn execute_on_base_database(sql: String) -> sqlx::Result<()> {
     let mut connection = PgConnection::connect(&get_base_url()).await?;
-    sqlx::raw_sql(AssertSqlSafe(sql))
-        .execute(&mut connection)
-        .await?;
+    sqlx::raw_sql(AssertSqlSafe(sql)).execute(&mut connection).await?;
     connection.close().await
 }

@@ -29,9 +29,7 @@ const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
 const POLL_INTERVAL: Duration = Duration::from_millis(10);
 
 pub async fn wait_for<T>(future: impl Future<Output = T>) -> T {
-    timeout(WAIT_TIMEOUT, future)
-        .await
-        .expect("WAIT_TIMEOUT elapsed")
+    timeout(WAIT_TIMEOUT, future).await.expect("WAIT_TIMEOUT elapsed")
 }
 
 pub async fn wait_until(mut condition: impl AsyncFnMut() -> bool) {
@@ -45,10 +43,5 @@ pub async fn wait_until(mut condition: impl AsyncFnMut() -> bool) {
 
 /// Returns the array of one field of each object in `array`.
 pub fn get_field_values(array: &Value, field: &str) -> Value {
-    array
-        .as_array()
-        .unwrap()
-        .iter()
-        .map(|item| item[field].clone())
-        .collect()
+    array.as_array().unwrap().iter().map(|item| item[field].clone()).collect()
 }

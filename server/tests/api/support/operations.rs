@@ -8,10 +8,7 @@ use super::TestClassroom;
 
 /// Returns `object` with `fields` added or replaced.
 pub fn with_fields(mut object: Value, fields: Value) -> Value {
-    object
-        .as_object_mut()
-        .unwrap()
-        .extend(fields.as_object().unwrap().clone());
+    object.as_object_mut().unwrap().extend(fields.as_object().unwrap().clone());
     object
 }
 
@@ -25,24 +22,15 @@ pub fn format_hours_ago(hours: i64) -> String {
 
 impl TestClassroom {
     pub fn build_operation(&self, operation_type: &str, fields: Value) -> Value {
-        add_client_id(with_fields(
-            json!({ "type": operation_type, "classId": self.id }),
-            fields,
-        ))
+        add_client_id(with_fields(json!({ "type": operation_type, "classId": self.id }), fields))
     }
 
     pub fn build_student_creation(&self, id: Uuid, nickname: &str) -> Value {
-        self.build_operation(
-            "create_student",
-            json!({ "studentId": id, "nickname": nickname, "avatarId": "fox-1" }),
-        )
+        self.build_operation("create_student", json!({ "studentId": id, "nickname": nickname, "avatarId": "fox-1" }))
     }
 
     pub fn build_student_archival(&self, id: Uuid, archived: bool) -> Value {
-        self.build_operation(
-            "update_student",
-            json!({ "studentId": id, "archived": archived }),
-        )
+        self.build_operation("update_student", json!({ "studentId": id, "archived": archived }))
     }
 
     pub fn build_behaviour_creation(&self, id: Uuid) -> Value {
@@ -53,17 +41,11 @@ impl TestClassroom {
     }
 
     pub fn build_reward_creation(&self, id: Uuid) -> Value {
-        self.build_operation(
-            "create_reward",
-            json!({ "rewardId": id, "name": "Sticker", "cost": 3, "icon": "star" }),
-        )
+        self.build_operation("create_reward", json!({ "rewardId": id, "name": "Sticker", "cost": 3, "icon": "star" }))
     }
 
     pub fn build_group_creation(&self, id: Uuid) -> Value {
-        self.build_operation(
-            "create_group",
-            json!({ "groupId": id, "name": "Oak", "colour": "green" }),
-        )
+        self.build_operation("create_group", json!({ "groupId": id, "name": "Oak", "colour": "green" }))
     }
 
     pub fn build_award(&self, student_ids: &[Uuid], points: i64) -> Value {
@@ -76,14 +58,12 @@ impl TestClassroom {
 
     /// Builds an award to Ana.
     pub fn build_award_at(&self, awarded_at: &str, points: i64) -> Value {
-        with_fields(
-            self.build_award(&[self.ana_id], points),
-            json!({ "awardedAt": awarded_at }),
-        )
+        with_fields(self.build_award(&[self.ana_id], points), json!({ "awardedAt": awarded_at }))
     }
 
     pub fn build_revocation(&self, award: &Value) -> Value {
-        let fields = json!({ "batchId": award["batchId"], "studentIds": award["studentIds"], "points": award["points"] });
+        let fields =
+            json!({ "batchId": award["batchId"], "studentIds": award["studentIds"], "points": award["points"] });
         self.build_operation("revoke_awards", fields)
     }
 
@@ -131,16 +111,10 @@ impl TestClassroom {
         let award = self.build_award(&[self.ana_id, self.ben_id], 5);
         let redemption = self.build_redemption(self.ana_id, 3);
         vec![
-            self.build_operation(
-                "update_classroom",
-                json!({ "name": "4C", "displayOpacity": 50 }),
-            ),
+            self.build_operation("update_classroom", json!({ "name": "4C", "displayOpacity": 50 })),
             self.build_student_creation(Uuid::new_v4(), "Cai"),
             self.build_group_creation(group_id),
-            self.build_operation(
-                "update_group",
-                json!({ "groupId": group_id, "name": "Elm", "colour": "blue" }),
-            ),
+            self.build_operation("update_group", json!({ "groupId": group_id, "name": "Elm", "colour": "blue" })),
             self.build_group_creation(deleted_group_id),
             self.build_operation("delete_group", json!({ "groupId": deleted_group_id })),
             self.build_operation(
@@ -148,19 +122,10 @@ impl TestClassroom {
                 json!({ "studentId": self.ana_id, "nickname": "Anna", "groupId": group_id }),
             ),
             self.build_behaviour_creation(Uuid::new_v4()),
-            self.build_operation(
-                "update_behaviour",
-                json!({ "behaviourId": self.behaviour_id, "points": 3 }),
-            ),
-            self.build_operation(
-                "reorder_behaviours",
-                json!({ "behaviourIds": [self.behaviour_id] }),
-            ),
+            self.build_operation("update_behaviour", json!({ "behaviourId": self.behaviour_id, "points": 3 })),
+            self.build_operation("reorder_behaviours", json!({ "behaviourIds": [self.behaviour_id] })),
             self.build_reward_creation(Uuid::new_v4()),
-            self.build_operation(
-                "update_reward",
-                json!({ "rewardId": self.reward_id, "cost": 4 }),
-            ),
+            self.build_operation("update_reward", json!({ "rewardId": self.reward_id, "cost": 4 })),
             self.build_goal(&format_hours_ago(1)),
             award.clone(),
             redemption.clone(),
@@ -168,10 +133,7 @@ impl TestClassroom {
             self.build_reassignment(&award, self.ben_id),
             self.build_revocation(&award),
             self.build_absence(self.ben_id, "2026-06-08"),
-            self.build_operation(
-                "set_tool_list",
-                json!({ "kind": "game", "items": ["Bingo"] }),
-            ),
+            self.build_operation("set_tool_list", json!({ "kind": "game", "items": ["Bingo"] })),
         ]
     }
 }

@@ -19,20 +19,14 @@ pub struct ServerProcess {
 /// Returns a command that runs the server binary with valid settings and the most verbose log.
 pub fn build_command(database_url: &str, smtp_url: &str) -> Command {
     let mut command = Command::new(env!("CARGO_BIN_EXE_tallywood-server"));
-    command
-        .envs(build_variables(database_url, smtp_url))
-        .env("LOG_LEVEL", "trace")
-        .kill_on_drop(true);
+    command.envs(build_variables(database_url, smtp_url)).env("LOG_LEVEL", "trace").kill_on_drop(true);
     command
 }
 
 impl ServerProcess {
     pub async fn start(database_url: &str) -> Self {
         let smtp = SmtpSink::start().await;
-        let mut child = build_command(database_url, &smtp.url)
-            .stdout(Stdio::piped())
-            .spawn()
-            .unwrap();
+        let mut child = build_command(database_url, &smtp.url).stdout(Stdio::piped()).spawn().unwrap();
         let mut output = BufReader::new(child.stdout.take().unwrap());
 
         let mut log = String::new();
@@ -47,12 +41,7 @@ impl ServerProcess {
             output.read_to_string(&mut log).await.unwrap();
             log
         });
-        Self {
-            client: ApiClient::new(address),
-            smtp,
-            child,
-            log,
-        }
+        Self { client: ApiClient::new(address), smtp, child, log }
     }
 
     /// Sends SIGKILL, and returns everything that the server logged.
@@ -64,11 +53,7 @@ impl ServerProcess {
     /// Sends SIGTERM, and returns whether the server exited successfully.
     pub async fn terminate(mut self) -> bool {
         let script = format!("kill -TERM {}", self.child.id().unwrap());
-        Command::new("sh")
-            .args(["-c", &script])
-            .status()
-            .await
-            .unwrap();
+        Command::new("sh").args(["-c", &script]).status().await.unwrap();
         wait_for(self.child.wait()).await.unwrap().success()
     }
 }

@@ -25,10 +25,7 @@ pub fn build_variables(database_url: &str, smtp_url: &str) -> HashMap<&'static s
         ("MAIL_FROM", "Tallywood <hello@example.com>"),
         ("BILLING_SECRET", BILLING_SECRET),
     ];
-    variables
-        .into_iter()
-        .map(|(name, value)| (name, value.to_owned()))
-        .collect()
+    variables.into_iter().map(|(name, value)| (name, value.to_owned())).collect()
 }
 
 impl TestServer {
@@ -40,11 +37,7 @@ impl TestServer {
         let database = TestDatabase::create().await;
         let smtp = SmtpSink::start().await;
         let client = start_instance(&database, &smtp, configure).await;
-        Self {
-            client,
-            smtp,
-            database,
-        }
+        Self { client, smtp, database }
     }
 
     /// Starts another instance on the same database, and returns its signed-out client.
@@ -57,11 +50,7 @@ impl TestServer {
     }
 }
 
-async fn start_instance(
-    database: &TestDatabase,
-    smtp: &SmtpSink,
-    configure: impl FnOnce(&mut Config),
-) -> ApiClient {
+async fn start_instance(database: &TestDatabase, smtp: &SmtpSink, configure: impl FnOnce(&mut Config)) -> ApiClient {
     let variables = build_variables(&database.url, &smtp.url);
     let mut config = Config::from_variables(&|name| variables.get(name).cloned()).unwrap();
     config.password_hash_cost = MIN_BCRYPT_COST;

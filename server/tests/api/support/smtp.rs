@@ -30,24 +30,14 @@ impl SmtpSink {
                 tokio::spawn(serve_connection(stream, sender.clone()));
             }
         });
-        Self {
-            url,
-            messages: Mutex::new(receiver),
-        }
+        Self { url, messages: Mutex::new(receiver) }
     }
 
     pub async fn receive_mail(&self) -> Mail {
         let source = wait_for(self.messages.lock().await.recv()).await.unwrap();
         let message = MessageParser::default().parse(&source).unwrap();
         Mail {
-            recipient: message
-                .to()
-                .unwrap()
-                .first()
-                .unwrap()
-                .address()
-                .unwrap()
-                .to_owned(),
+            recipient: message.to().unwrap().first().unwrap().address().unwrap().to_owned(),
             subject: message.subject().unwrap().to_owned(),
             text: message.body_text(0).unwrap().into_owned(),
             html: message.body_html(0).unwrap().into_owned(),
@@ -61,10 +51,7 @@ impl Mail {
     }
 }
 
-async fn serve_connection(
-    mut stream: TcpStream,
-    messages: mpsc::UnboundedSender<String>,
-) -> io::Result<()> {
+async fn serve_connection(mut stream: TcpStream, messages: mpsc::UnboundedSender<String>) -> io::Result<()> {
     let (reader, mut writer) = stream.split();
     let mut lines = BufReader::new(reader).lines();
     writer.write_all(b"220 ready\r\n").await?;
@@ -79,11 +66,7 @@ async fn serve_connection(
             messages.send(source).map_err(io::Error::other)?;
         }
         let is_refused = command.contains("@refused.example.com");
-        let reply = if is_refused {
-            format!("550 refused {command}\r\n")
-        } else {
-            "250 ok\r\n".to_owned()
-        };
+        let reply = if is_refused { format!("550 refused {command}\r\n") } else { "250 ok\r\n".to_owned() };
         writer.write_all(reply.as_bytes()).await?;
     }
     Ok(())

@@ -11,30 +11,19 @@ pub struct TestSocket {
 
 impl TestSocket {
     pub async fn connect(client: &ApiClient, path: &str) -> Self {
-        Self {
-            stream: connect_async(format!("ws://{}{path}", client.address))
-                .await
-                .unwrap()
-                .0,
-        }
+        Self { stream: connect_async(format!("ws://{}{path}", client.address)).await.unwrap().0 }
     }
 
     /// Returns once the server has confirmed the subscription.
     pub async fn connect_to_events(client: &ApiClient) -> Self {
         let mut socket = Self::connect(client, "/events").await;
         socket.send_json(json!({ "token": client.token })).await;
-        assert_eq!(
-            socket.receive_json().await,
-            json!({ "type": "sync_required" })
-        );
+        assert_eq!(socket.receive_json().await, json!({ "type": "sync_required" }));
         socket
     }
 
     pub async fn send_json(&mut self, value: Value) {
-        self.stream
-            .send(Message::text(value.to_string()))
-            .await
-            .unwrap();
+        self.stream.send(Message::text(value.to_string())).await.unwrap();
     }
 
     /// Returns `None` once the connection has ended.
