@@ -2,6 +2,7 @@
 //!
 //! Every write locks one teacher's row and then class rows in id order, which rules out deadlocks.
 //! A teacher's memberships change only under that teacher's lock, so they are stable once it is held.
+//! The exception is the erasure of a whole class, which holds the class's lock.
 
 use std::collections::HashMap;
 
@@ -112,16 +113,18 @@ pub async fn increment_versions(connection: &mut PgConnection, class_ids: &[Uuid
     Ok(display_events.chain(member_ids.into_iter().map(Event::SyncRequired)).collect())
 }
 
-/// Checks that a locked teacher can have one more class.
+/// Checks that a locked teacher can have `class_id` beside their other classes.
 ///
 /// A deleted class still counts for its co-teachers, because its owner can restore it at any time.
-pub async fn check_classroom_limit(connection: &mut PgConnection, teacher_id: Uuid) -> ApiResult<()> {
-    let classroom_count = sqlx::query_scalar!(
-        r#"SELECT count(*) AS "count!" FROM memberships JOIN classrooms ON id = class_id
-           WHERE teacher_id = $1 AND (deleted_at IS NULL OR role = 'coteacher')"#,
+pub async fn check_classroom_limit(connection: &mut PgConnection, teacher_id: Uuid, class_id: Uuid) -> ApiResult<()> {
+    let others = sqlx::query!(
+        r#"SELECT count(*) FILTER (WHERE deleted_at IS NULL OR role = 'coteacher') AS "count!", count(*) AS "stored_count!"
+           FROM memberships JOIN classrooms ON id = class_id WHERE teacher_id = $1 AND class_id <> $2"#,
         teacher_id,
+        class_id,
     )
     .fetch_one(connection)
     .await?;
-    Ok(LimitName::Classrooms.check_count(classroom_count + 1)?)
+    LimitName::Classrooms.check_count(others.count + 1)?;
+    Ok(LimitName::Classrooms.check_stored_count(others.stored_count + 1)?)
 }

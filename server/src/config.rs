@@ -10,8 +10,12 @@ use url::Url;
 use crate::billing::Checkout;
 
 const DEFAULT_DATABASE_POOL_SIZE: u32 = 10;
+/// Each step doubles the time for which 100 teachers who sign in together wait.
 const PASSWORD_HASH_COST: u32 = 11;
+const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 const SOCKET_TIMEOUT: Duration = Duration::from_secs(20);
+/// Every ten minutes.
+const JOB_SCHEDULE: &str = "0 */10 * * * *";
 
 /// Returns the value of the environment variable with the given name.
 type GetVariable<'a> = &'a dyn Fn(&str) -> Option<String>;
@@ -28,8 +32,11 @@ pub struct Config {
     pub checkout: Option<Checkout>,
     pub log_level: Level,
     pub password_hash_cost: u32,
+    pub request_timeout: Duration,
     /// The time that a WebSocket client has to authenticate, answer a ping or accept a message.
     pub socket_timeout: Duration,
+    /// When expired data is erased, as a cron expression whose first field is the second.
+    pub job_schedule: &'static str,
 }
 
 impl Config {
@@ -48,7 +55,9 @@ impl Config {
             checkout: parse_checkout(get_variable)?,
             log_level: parse_optional(get_variable, "LOG_LEVEL")?.unwrap_or(Level::INFO),
             password_hash_cost: PASSWORD_HASH_COST,
+            request_timeout: REQUEST_TIMEOUT,
             socket_timeout: SOCKET_TIMEOUT,
+            job_schedule: JOB_SCHEDULE,
         })
     }
 }

@@ -11,16 +11,14 @@ use crate::{
     limits::RESTORE_PERIOD_DAYS,
 };
 
-/// Every ten minutes. The first field is the second.
-const SCHEDULE: &str = "0 */10 * * * *";
 /// Longer than any difference between a teacher's date and the database's.
 const ABSENCE_RETENTION_DAYS: i32 = 2;
 /// How long after its expiry an invitation's code still gets a specific error.
 const INVITATION_RETENTION_DAYS: i32 = 30;
 const SESSION_IDLE_DAYS: i32 = 180;
 
-pub async fn start_scheduler(pool: PgPool) -> anyhow::Result<JobScheduler> {
-    let job = Job::new_async(SCHEDULE, move |_job_id, _scheduler| {
+pub async fn start_scheduler(pool: PgPool, schedule: &str) -> anyhow::Result<JobScheduler> {
+    let job = Job::new_async(schedule, move |_job_id, _scheduler| {
         let pool = pool.clone();
         Box::pin(async move {
             if let Err(error) = erase_expired_data(&pool).await {

@@ -2,7 +2,7 @@ use std::time::Duration;
 
 use axum::{
     Router,
-    extract::{DefaultBodyLimit, MatchedPath, Request},
+    extract::{DefaultBodyLimit, MatchedPath, Request, State},
     http::{HeaderValue, header},
     middleware::{self, Next},
     response::Response,
@@ -32,7 +32,6 @@ use crate::{
     stats, sync, web,
 };
 
-const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 const PREFLIGHT_CACHE_DURATION: Duration = Duration::from_secs(24 * 60 * 60);
 /// An unchanged `/sync` stays below this, so the poll costs no compression.
 const MIN_COMPRESSED_BYTES: u64 = 4096;
@@ -104,7 +103,7 @@ pub fn build_router(state: AppState) -> Router {
     let api_router = Router::from(build_api_routes())
         .method_not_allowed_fallback(reject_method)
         .layer(DefaultBodyLimit::max(MAX_REQUEST_BYTES))
-        .layer(middleware::from_fn(limit_duration))
+        .layer(middleware::from_fn_with_state(state.config.request_timeout, limit_duration))
         .layer(compression);
     let router = match &state.config.web_directory {
         Some(directory) => api_router.merge(web::build_web_router(directory)),
@@ -130,10 +129,10 @@ fn create_request_span(request: &Request) -> Span {
     tracing::info_span!("request", method = %request.method(), route)
 }
 
-async fn limit_duration(request: Request, next: Next) -> ApiResult<Response> {
-    timeout(REQUEST_TIMEOUT, next.run(request))
+async fn limit_duration(State(request_timeout): State<Duration>, request: Request, next: Next) -> ApiResult<Response> {
+    timeout(request_timeout, next.run(request))
         .await
-        .map_err(|_| ErrorCode::ServiceUnavailable.with_message(format!("the request exceeded {REQUEST_TIMEOUT:?}")))
+        .map_err(|_| ErrorCode::ServiceUnavailable.with_message(format!("the request exceeded {request_timeout:?}")))
 }
 
 async fn reject_method() -> ApiError {

@@ -54,7 +54,7 @@ impl Server {
 
     /// Serves requests until `shutdown_signal` completes.
     pub async fn serve(self, shutdown_signal: impl Future<Output = ()> + Send + 'static) -> anyhow::Result<()> {
-        let mut scheduler = start_scheduler(self.state.pool.clone()).await?;
+        let mut scheduler = start_scheduler(self.state.pool.clone(), self.state.config.job_schedule).await?;
         tracing::info!("listening on http://{}", self.get_address()?);
 
         let listener = self.listener.tap_io(|stream| {

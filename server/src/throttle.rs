@@ -13,8 +13,11 @@ pub struct Throttle {
     window_minutes: i32,
 }
 
-/// The window is short because anyone who knows an email address can exhaust it.
-pub const SIGN_IN: Throttle = Throttle { name: "sign-in", max_attempts: 10, window_minutes: 5 };
+/// Counts per email and client address, so that a stranger's guesses exhaust only the stranger's attempts.
+pub const SIGN_IN_FROM_ADDRESS: Throttle =
+    Throttle { name: "sign-in from one address", max_attempts: 10, window_minutes: 5 };
+/// Counts per email, which bounds guesses that come from many addresses.
+pub const SIGN_IN: Throttle = Throttle { name: "sign-in", max_attempts: 50, window_minutes: 5 };
 pub const PASSWORD_CONFIRMATION: Throttle =
     Throttle { name: "password confirmation", max_attempts: 10, window_minutes: 15 };
 pub const RESET_MAIL: Throttle = Throttle { name: "reset mail", max_attempts: 5, window_minutes: 15 };

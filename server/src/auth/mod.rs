@@ -1,6 +1,7 @@
 mod password;
 pub mod reset;
 mod session;
+mod sign_in_attempts;
 
 use axum::{extract::State, http::StatusCode};
 use chrono_tz::Tz;
@@ -10,15 +11,17 @@ use utoipa::ToSchema;
 
 pub use self::{
     password::{NewPassword, PasswordHasher},
-    session::{Session, TokenHash, build_unauthorized_error, renew_session, replace_password},
+    session::{Session, TokenHash, build_unauthorized_error, find_teacher_id, renew_session, replace_password},
+};
+use self::{
+    session::create_session,
+    sign_in_attempts::{ClientAddress, clear_sign_in_attempts, count_sign_in_attempt},
 };
 use crate::{
-    auth::session::create_session,
     error::{ApiError, ApiResult, ErrorCode},
     events::Event,
     extract::Json,
     state::AppState,
-    throttle,
     values::{Email, Name},
 };
 
@@ -76,12 +79,13 @@ pub async fn sign_up(
     responses((status = OK, body = TokenResponse)))]
 pub async fn sign_in(
     State(state): State<AppState>,
+    address: ClientAddress,
     Json(request): Json<SignInRequest>,
 ) -> ApiResult<Json<TokenResponse>> {
     let email = Email::try_from(request.email).map_err(|_| build_credentials_error())?;
     // The attempt is counted after the wait for a permit, so queued valid sign-ins are not throttled.
     let permit = state.password_hasher.acquire_permit().await?;
-    throttle::SIGN_IN.count_attempt(&state.pool, &email).await?;
+    count_sign_in_attempt(&state.pool, &email, &address).await?;
     let teacher = sqlx::query!("SELECT id, password_hash FROM teachers WHERE email = $1", &*email)
         .fetch_optional(&state.pool)
         .await?;
@@ -90,7 +94,7 @@ pub async fn sign_in(
     let is_verified = permit.verify_password(request.password, password_hash).await?;
     let teacher = teacher.filter(|_| is_verified).ok_or_else(build_credentials_error)?;
 
-    throttle::SIGN_IN.clear_attempts(&state.pool, &email).await?;
+    clear_sign_in_attempts(&state.pool, &email, &address).await?;
     let token = create_session(&state.pool, teacher.id, &teacher.password_hash).await?;
     Ok(Json(TokenResponse { token: token.ok_or_else(build_credentials_error)? }))
 }

@@ -3,7 +3,7 @@ use serde::Deserialize;
 use subtle::ConstantTimeEq;
 use utoipa::ToSchema;
 
-use super::{NewPassword, replace_password};
+use super::{ClientAddress, NewPassword, clear_sign_in_attempts, replace_password};
 use crate::{
     classrooms::lock_teacher,
     error::{ApiError, ApiResult, ErrorCode},
@@ -66,6 +66,7 @@ pub async fn send_reset_code(
     responses((status = NO_CONTENT)))]
 pub async fn reset_password(
     State(state): State<AppState>,
+    address: ClientAddress,
     Json(request): Json<ResetPasswordRequest>,
 ) -> ApiResult<StatusCode> {
     let code_hash = hash_secret(&normalize_code(&request.code));
@@ -96,10 +97,10 @@ pub async fn reset_password(
     .await?
     .ok_or_else(build_code_error)?;
     replace_password(&mut transaction, teacher_id, &password_hash, None).await?;
-    throttle::SIGN_IN.clear_attempts(&mut *transaction, &request.email).await?;
     transaction.commit().await?;
 
     state.events.publish([Event::SessionEnded(teacher_id)]);
+    clear_sign_in_attempts(&state.pool, &request.email, &address).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

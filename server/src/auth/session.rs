@@ -39,10 +39,7 @@ impl FromRequestParts<AppState> for Session {
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
         let TokenHash(token_hash) = TokenHash::from_request_parts(parts, state).await?;
-        let teacher_id = sqlx::query_scalar!("SELECT teacher_id FROM sessions WHERE token_hash = $1", token_hash)
-            .fetch_optional(&state.pool)
-            .await?
-            .ok_or_else(build_unauthorized_error)?;
+        let teacher_id = find_teacher_id(&state.pool, &token_hash).await?.ok_or_else(build_unauthorized_error)?;
         Ok(Self { teacher_id, token_hash })
     }
 }
@@ -68,6 +65,13 @@ pub async fn create_session(
     .execute(executor)
     .await?;
     Ok((result.rows_affected() == 1).then_some(token))
+}
+
+/// Returns a session's teacher, or `None` if the session has ended.
+pub async fn find_teacher_id(executor: impl PgExecutor<'_>, token_hash: &[u8]) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!("SELECT teacher_id FROM sessions WHERE token_hash = $1", token_hash)
+        .fetch_optional(executor)
+        .await
 }
 
 /// Postpones a session's expiry and returns its teacher, or `None` if the session has ended.

@@ -20,7 +20,13 @@ pub use self::{
     relay::EventRelay,
     socket::{ClientSocket, upgrade_socket},
 };
-use crate::{auth::renew_session, database::retry_query, error::ApiResult, secrets::hash_secret, state::AppState};
+use crate::{
+    auth::{find_teacher_id, renew_session},
+    database::retry_query,
+    error::ApiResult,
+    secrets::hash_secret,
+    state::AppState,
+};
 
 const CLOSE_CODE_UNAUTHORIZED: u16 = 4401;
 
@@ -51,8 +57,7 @@ pub async fn open_event_socket(
 async fn send_events(state: AppState, mut socket: ClientSocket) -> anyhow::Result<()> {
     let message: AuthenticationMessage = socket.receive_json().await?;
     let token_hash = hash_secret(&message.token);
-    let find_teacher_id = || retry_query(|| renew_session(&state.pool, &token_hash));
-    let Some(teacher_id) = find_teacher_id().await? else {
+    let Some(teacher_id) = retry_query(|| renew_session(&state.pool, &token_hash)).await? else {
         return socket.close(CLOSE_CODE_UNAUTHORIZED, "unauthorized").await;
     };
 
@@ -61,7 +66,7 @@ async fn send_events(state: AppState, mut socket: ClientSocket) -> anyhow::Resul
     let mut delivery = Delivery::Gap;
     loop {
         let may_have_ended = matches!(delivery, Delivery::Gap | Delivery::Event(Event::SessionEnded(_)));
-        if may_have_ended && find_teacher_id().await?.is_none() {
+        if may_have_ended && retry_query(|| find_teacher_id(&state.pool, &token_hash)).await?.is_none() {
             return socket.close(CLOSE_CODE_UNAUTHORIZED, "unauthorized").await;
         }
         let event = match delivery {

@@ -14,6 +14,8 @@ use super::hub::{Delivery, Subscription};
 
 /// The only message that a client sends is its token.
 const MAX_MESSAGE_BYTES: usize = 1024;
+/// Bounds the pongs queued for a client that sends pings and never reads. A `DisplayState` is under 100 KB.
+const MAX_WRITE_BUFFER_BYTES: usize = 256 * 1024;
 
 pub struct ClientSocket {
     socket: WebSocket,
@@ -30,6 +32,7 @@ pub fn upgrade_socket<F: Future<Output = anyhow::Result<()>> + Send>(
 ) -> Response {
     upgrade
         .read_buffer_size(MAX_MESSAGE_BYTES)
+        .max_write_buffer_size(MAX_WRITE_BUFFER_BYTES)
         .max_frame_size(MAX_MESSAGE_BYTES)
         .max_message_size(MAX_MESSAGE_BYTES)
         .on_upgrade(move |socket| async move {

@@ -49,7 +49,7 @@ pub async fn accept_invitation(
         return Err(ErrorCode::InvitationExpired.with_message("the invitation has expired"));
     }
 
-    check_classroom_limit(&mut transaction, teacher_id).await?;
+    check_classroom_limit(&mut transaction, teacher_id, class_id).await?;
     sqlx::query!(
         "INSERT INTO memberships (class_id, teacher_id, role) VALUES ($1, $2, 'coteacher')
          ON CONFLICT DO NOTHING RETURNING class_id",

@@ -1,4 +1,4 @@
-use std::collections::{BTreeSet, HashMap};
+use std::collections::{BTreeSet, HashMap, HashSet};
 
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
@@ -17,6 +17,8 @@ pub struct Actor {
     pub teacher_id: Uuid,
     /// `None` while the teacher has a subscription.
     pub access_ends_at: Option<DateTime<Utc>>,
+    /// The `clientId`s that were never received before, until each one's operation runs.
+    pub new_client_ids: HashSet<Uuid>,
     pub memberships: HashMap<Uuid, Membership>,
     pub changed_class_ids: BTreeSet<Uuid>,
     pub is_teacher_changed: bool,
@@ -31,25 +33,35 @@ impl Actor {
     }
 }
 
-/// Authenticates the request, and locks the teacher and the classes that `operations` name.
+/// Authenticates the request, locks the teacher, records each new `clientId` as applied,
+/// and locks the classes that `operations` name.
 pub async fn lock_actor(
     connection: &mut PgConnection,
     TokenHash(token_hash): &TokenHash,
     operations: &[ReceivedOperation],
 ) -> ApiResult<Actor> {
+    let client_ids: Vec<Uuid> = operations.iter().filter_map(|operation| operation.client_id).collect();
     let teacher = sqlx::query!(
-        "SELECT id, CASE entitlement
-             WHEN 'trial' THEN trial_ends_at
-             WHEN 'none' THEN coalesce(access_ended_at, trial_ends_at)
-         END AS access_ends_at
-         FROM sessions JOIN teachers ON id = teacher_id WHERE token_hash = $1
-         FOR NO KEY UPDATE OF teachers",
+        r#"WITH teacher AS (
+               SELECT id, CASE entitlement
+                   WHEN 'trial' THEN trial_ends_at
+                   WHEN 'none' THEN coalesce(access_ended_at, trial_ends_at)
+               END AS access_ends_at
+               FROM sessions JOIN teachers ON id = teacher_id WHERE token_hash = $1
+               FOR NO KEY UPDATE OF teachers
+           ), new_results AS (
+               INSERT INTO operation_results (teacher_id, client_id) SELECT id, unnest($2::uuid[]) FROM teacher
+               ON CONFLICT DO NOTHING RETURNING client_id
+           )
+           SELECT id, access_ends_at, array(SELECT client_id FROM new_results) AS "new_client_ids!" FROM teacher"#,
         token_hash,
+        &client_ids,
     )
     .fetch_optional(&mut *connection)
     .await?
     .ok_or_else(build_unauthorized_error)?;
 
+    // A separate statement, so that it sees memberships committed during the wait for the teacher's lock.
     // A change to the teacher can alter every class's `members`, so it yields `None`: lock them all.
     let class_ids: Option<Vec<Uuid>> = operations
         .iter()
@@ -62,6 +74,7 @@ pub async fn lock_actor(
     Ok(Actor {
         teacher_id: teacher.id,
         access_ends_at: teacher.access_ends_at,
+        new_client_ids: HashSet::from_iter(teacher.new_client_ids),
         memberships: lock_classrooms(connection, teacher.id, class_ids.as_deref()).await?,
         changed_class_ids: BTreeSet::new(),
         is_teacher_changed: false,

@@ -29,7 +29,7 @@ pub struct UpdateClassroom {
 
 impl CreateClassroom {
     pub async fn apply(&self, connection: &mut PgConnection, class_id: Uuid, actor: &mut Actor) -> ApiResult<()> {
-        check_classroom_limit(connection, actor.teacher_id).await?;
+        check_classroom_limit(connection, actor.teacher_id, class_id).await?;
         sqlx::query!(
             "WITH classroom AS (
                  INSERT INTO classrooms (id, owner_id, name, display_token) VALUES ($1, $2, $3, $4)
@@ -73,7 +73,7 @@ pub async fn restore_classroom(connection: &mut PgConnection, class_id: Uuid, ac
     let membership = actor.memberships.get_mut(&class_id).ok_or(RejectionCode::ClassNotFound)?;
     membership.role.require_owner()?;
     if membership.is_class_deleted {
-        check_classroom_limit(connection, actor.teacher_id).await?;
+        check_classroom_limit(connection, actor.teacher_id, class_id).await?;
         sqlx::query!("UPDATE classrooms SET deleted_at = NULL WHERE id = $1", class_id).execute(connection).await?;
         membership.is_class_deleted = false;
     }

@@ -62,11 +62,7 @@ pub async fn post_operations(
             .with_message(format!("operations must have at most {MAX_OPERATIONS_PER_REQUEST} items")));
     }
     let operations = request.operations.iter().map(|json| ReceivedOperation::parse(json)).collect();
-
-    let mut connection = state.pool.acquire().await?;
-    let committed = apply_operations(&mut connection, &token_hash, operations).await?;
-    state.events.publish(committed.events);
-    Ok(Json(OperationsResponse { results: committed.results }))
+    Ok(Json(OperationsResponse { results: apply_operations(&state, &token_hash, operations).await? }))
 }
 
 /// Rejects an operation whose `UPDATE` or `DELETE` matched no row of its class.

@@ -1,7 +1,5 @@
 //! The record of each `clientId` received, which makes a repeated operation change nothing.
 
-use std::collections::HashMap;
-
 use serde::Serialize;
 use sqlx::PgConnection;
 use utoipa::ToSchema;
@@ -46,34 +44,26 @@ impl OperationResult {
     }
 }
 
-/// Records the new `client_ids` as applied, and returns the outcomes of those received before.
-pub async fn register_client_ids(
+pub async fn get_recorded_outcome(
     connection: &mut PgConnection,
     teacher_id: Uuid,
-    client_ids: &[Uuid],
-) -> sqlx::Result<HashMap<Uuid, Outcome>> {
-    // A statement does not see its own inserts, so the SELECT returns only the earlier rows.
-    let rows = sqlx::query!(
-        r#"WITH registered AS (
-               INSERT INTO operation_results (teacher_id, client_id) SELECT $1, unnest($2::uuid[])
-               ON CONFLICT DO NOTHING
-           )
-           SELECT client_id, rejection_code AS "code: RejectionCode", limit_name AS "limit_name: LimitName"
-           FROM operation_results WHERE teacher_id = $1 AND client_id = ANY($2)"#,
+    client_id: Uuid,
+) -> sqlx::Result<Outcome> {
+    let row = sqlx::query!(
+        r#"SELECT rejection_code AS "code: RejectionCode", limit_name AS "limit_name: LimitName"
+           FROM operation_results WHERE teacher_id = $1 AND client_id = $2"#,
         teacher_id,
-        client_ids,
+        client_id,
     )
-    .fetch_all(connection)
+    .fetch_one(connection)
     .await?;
-    Ok(rows
-        .into_iter()
-        .map(|row| {
-            let rejection = row.code.map(|code| Rejection { code, limit_name: row.limit_name });
-            (row.client_id, rejection.map_or(Ok(()), Err))
-        })
-        .collect())
+    Ok(match row.code {
+        None => Ok(()),
+        Some(code) => Err(Rejection { code, limit_name: row.limit_name }),
+    })
 }
 
+/// Changes the result that `lock_actor` recorded from applied to rejected.
 pub async fn record_rejection(
     connection: &mut PgConnection,
     teacher_id: Uuid,

@@ -83,14 +83,16 @@ impl UpdateStudent {
     }
 }
 
-/// Checks that the class can hold `student_id` beside its other unarchived students.
+/// Checks that the class can hold `student_id` beside its other students.
 async fn check_student_limit(connection: &mut PgConnection, class_id: Uuid, student_id: Uuid) -> ApiResult<()> {
-    let other_student_count = sqlx::query_scalar!(
-        r#"SELECT count(*) AS "count!" FROM students WHERE class_id = $1 AND id <> $2 AND archived_at IS NULL"#,
+    let others = sqlx::query!(
+        r#"SELECT count(*) FILTER (WHERE archived_at IS NULL) AS "unarchived_count!", count(*) AS "stored_count!"
+           FROM students WHERE class_id = $1 AND id <> $2"#,
         class_id,
         student_id,
     )
     .fetch_one(connection)
     .await?;
-    Ok(LimitName::Students.check_count(other_student_count + 1)?)
+    LimitName::Students.check_count(others.unarchived_count + 1)?;
+    Ok(LimitName::Students.check_stored_count(others.stored_count + 1)?)
 }

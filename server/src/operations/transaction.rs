@@ -1,12 +1,11 @@
 //! Applies a request's operations in one transaction, so a long queue costs one commit.
 
 use sqlx::{Connection, PgConnection};
-use uuid::Uuid;
 
 use super::{
     actor::{Actor, lock_actor},
     operation::{Change, ReceivedOperation, TeacherChange},
-    results::{OperationResult, record_rejection, register_client_ids},
+    results::{OperationResult, get_recorded_outcome, record_rejection},
 };
 use crate::{
     auth::TokenHash,
@@ -15,15 +14,14 @@ use crate::{
     error::{ApiError, ApiResult},
     events::Event,
     rejection::RejectionCode,
+    state::Services,
 };
 
-pub struct Committed {
-    pub results: Vec<OperationResult>,
-    pub events: Vec<Event>,
-}
-
 enum Attempt {
-    Committed(Committed),
+    Committed {
+        results: Vec<OperationResult>,
+        events: Vec<Event>,
+    },
     /// The operation at `index` violated a constraint, which aborted the transaction.
     Aborted {
         index: usize,
@@ -31,17 +29,32 @@ enum Attempt {
     },
 }
 
-/// A constraint violation is rare, so it restarts the transaction with that operation rejected.
-/// A savepoint per operation would instead cost every award two more round trips.
+/// A constraint violation is rare, and a savepoint per operation would cost every award two round trips.
+/// So after one, the operations up to it are repeated and committed with it rejected, and the rest
+/// follow in a new transaction. However many violations there are, an operation runs at most twice.
 pub async fn apply_operations(
-    connection: &mut PgConnection,
+    services: &Services,
     token_hash: &TokenHash,
     mut operations: Vec<ReceivedOperation>,
-) -> ApiResult<Committed> {
+) -> ApiResult<Vec<OperationResult>> {
+    let mut connection = services.pool.acquire().await?;
+    let mut committed_results = Vec::new();
+    let mut end_index = operations.len();
     loop {
-        match attempt_transaction(connection, token_hash, &operations).await? {
-            Attempt::Committed(committed) => return Ok(committed),
-            Attempt::Aborted { index, code } => operations[index].change = Err(code.into()),
+        let start_index = committed_results.len();
+        match attempt_transaction(&mut connection, token_hash, &operations[start_index..end_index]).await? {
+            Attempt::Committed { results, events } => {
+                services.events.publish(events);
+                committed_results.extend(results);
+                if end_index == operations.len() {
+                    return Ok(committed_results);
+                }
+                end_index = operations.len();
+            }
+            Attempt::Aborted { index, code } => {
+                operations[start_index + index].change = Err(code.into());
+                end_index = start_index + index + 1;
+            }
         }
     }
 }
@@ -53,25 +66,30 @@ async fn attempt_transaction(
 ) -> ApiResult<Attempt> {
     let mut transaction = connection.begin().await?;
     let mut actor = lock_actor(&mut transaction, token_hash, operations).await?;
-    let client_ids: Vec<Uuid> = operations.iter().filter_map(|operation| operation.client_id).collect();
-    let mut outcomes = register_client_ids(&mut transaction, actor.teacher_id, &client_ids).await?;
 
+    let mut results = Vec::new();
     for (index, operation) in operations.iter().enumerate() {
-        let Some(client_id) = operation.client_id.filter(|id| !outcomes.contains_key(id)) else {
-            continue;
-        };
-        let outcome = match apply_operation(&mut transaction, &mut actor, operation).await {
-            Ok(()) => Ok(()),
-            Err(ApiError::Rejected(rejection)) => {
-                record_rejection(&mut transaction, actor.teacher_id, client_id, rejection).await?;
-                Err(rejection)
+        let outcome = match operation.client_id {
+            None => Err(RejectionCode::InvalidOperation.into()),
+            Some(client_id) if !actor.new_client_ids.contains(&client_id) => {
+                get_recorded_outcome(&mut transaction, actor.teacher_id, client_id).await?
             }
-            Err(error) => {
-                let code = get_violation_code(&error).ok_or(error)?;
-                return Ok(Attempt::Aborted { index, code });
+            Some(client_id) => {
+                actor.new_client_ids.remove(&client_id);
+                match apply_operation(&mut transaction, &mut actor, operation).await {
+                    Ok(()) => Ok(()),
+                    Err(ApiError::Rejected(rejection)) => {
+                        record_rejection(&mut transaction, actor.teacher_id, client_id, rejection).await?;
+                        Err(rejection)
+                    }
+                    Err(error) => {
+                        let code = get_violation_code(&error).ok_or(error)?;
+                        return Ok(Attempt::Aborted { index, code });
+                    }
+                }
             }
         };
-        outcomes.insert(client_id, outcome);
+        results.push(OperationResult::new(operation.sent_client_id.clone(), outcome));
     }
 
     let mut events = increment_versions(&mut transaction, &Vec::from_iter(actor.changed_class_ids)).await?;
@@ -79,13 +97,7 @@ async fn attempt_transaction(
         events.push(Event::SyncRequired(actor.teacher_id));
     }
     transaction.commit().await?;
-
-    let results = operations.iter().map(|operation| {
-        let outcome = operation.client_id.and_then(|id| outcomes.get(&id).copied());
-        let outcome = outcome.unwrap_or(Err(RejectionCode::InvalidOperation.into()));
-        OperationResult::new(operation.sent_client_id.clone(), outcome)
-    });
-    Ok(Attempt::Committed(Committed { results: results.collect(), events }))
+    Ok(Attempt::Committed { results, events })
 }
 
 async fn apply_operation(

@@ -1,6 +1,7 @@
 use futures_util::future::join_all;
 use serde_json::json;
 use tokio::join;
+use uuid::Uuid;
 
 use crate::support::{ClassroomFixture, PASSWORD, TestClassroom, TestServer, add_client_id};
 
@@ -13,6 +14,21 @@ async fn concurrent_duplicates_award_points_once() {
 
     assert_eq!(outcomes, ["applied"; 10]);
     assert_eq!(classroom.get_earned_points(&owner).await, [2, 0]);
+}
+
+#[tokio::test]
+async fn request_that_waited_for_its_duplicate_sees_the_class_that_the_duplicate_created() {
+    let server = TestServer::start().await;
+    let owner = server.create_teacher().await;
+
+    for _ in 0..10 {
+        let class_id = Uuid::new_v4();
+        let creation = add_client_id(json!({ "type": "create_classroom", "classId": class_id, "name": "5A" }));
+        let rename = add_client_id(json!({ "type": "update_classroom", "classId": class_id, "name": "5B" }));
+        let operations = [creation, rename];
+
+        join!(owner.apply_operations(&operations[..1]), owner.apply_operations(&operations));
+    }
 }
 
 #[tokio::test]

@@ -6,9 +6,16 @@ use tokio::io::AsyncReadExt;
 use tokio_tungstenite::tungstenite::Message;
 use uuid::Uuid;
 
-use crate::support::{ClassroomFixture, PASSWORD, TestServer, TestSocket, wait_for, wait_until};
+use crate::support::{ClassroomFixture, PASSWORD, TestServer, TestSocket, TestTeacher, wait_for, wait_until};
 
 const SHORT_TIMEOUT: Duration = Duration::from_secs(1);
+
+async fn connect_teacher() -> (TestServer, TestTeacher, TestSocket) {
+    let server = TestServer::start().await;
+    let teacher = server.create_teacher().await;
+    let socket = TestSocket::connect_to_events(&teacher.client).await;
+    (server, teacher, socket)
+}
 
 async fn connect_display_with_short_timeout() -> (ClassroomFixture, TestSocket) {
     let server = TestServer::start_with(|config| config.socket_timeout = SHORT_TIMEOUT).await;
@@ -67,29 +74,51 @@ async fn unknown_token_closes_the_socket() {
 }
 
 #[tokio::test]
-async fn each_way_of_ending_a_session_closes_its_socket() {
-    let server = TestServer::start().await;
-    let teacher = server.create_teacher().await;
+async fn sign_out_closes_the_socket() {
+    let (_server, teacher, mut socket) = connect_teacher().await;
 
-    let device = teacher.add_device().await;
-    let mut socket = TestSocket::connect_to_events(&device).await;
-    device.post("/auth/logout", json!({})).await;
-    assert_eq!(socket.wait_for_close().await, Some(4401), "sign-out");
+    teacher.client.post("/auth/logout", json!({})).await;
 
-    let mut socket = TestSocket::connect_to_events(&teacher.add_device().await).await;
-    teacher.client.post("/account/password", json!({ "currentPassword": PASSWORD, "newPassword": PASSWORD })).await;
-    assert_eq!(socket.wait_for_close().await, Some(4401), "password change");
+    assert_eq!(socket.wait_for_close().await, Some(4401));
+}
 
-    let mut socket = TestSocket::connect_to_events(&teacher.client).await;
+#[tokio::test]
+async fn password_change_on_another_device_closes_the_socket() {
+    let (_server, teacher, mut socket) = connect_teacher().await;
+    let other_device = teacher.add_device().await;
+
+    other_device.post("/account/password", json!({ "currentPassword": PASSWORD, "newPassword": PASSWORD })).await;
+
+    assert_eq!(socket.wait_for_close().await, Some(4401));
+}
+
+#[tokio::test]
+async fn sign_out_on_another_device_keeps_the_socket_open() {
+    let (_server, teacher, mut socket) = connect_teacher().await;
+
+    teacher.add_device().await.post("/auth/logout", json!({})).await;
+
+    assert_eq!(socket.receive_json().await, json!({ "type": "sync_required" }));
+}
+
+#[tokio::test]
+async fn password_reset_closes_the_socket() {
+    let (server, teacher, mut socket) = connect_teacher().await;
     server.client.post("/auth/forgot", json!({ "email": teacher.email })).await;
     let code = server.smtp.receive_mail().await.get_code();
-    server.client.post("/auth/reset", json!({ "email": teacher.email, "code": code, "password": PASSWORD })).await;
-    assert_eq!(socket.wait_for_close().await, Some(4401), "reset");
 
-    let teacher = server.create_teacher().await;
-    let mut socket = TestSocket::connect_to_events(&teacher.client).await;
+    server.client.post("/auth/reset", json!({ "email": teacher.email, "code": code, "password": PASSWORD })).await;
+
+    assert_eq!(socket.wait_for_close().await, Some(4401));
+}
+
+#[tokio::test]
+async fn account_deletion_closes_the_socket() {
+    let (_server, teacher, mut socket) = connect_teacher().await;
+
     teacher.delete_account(PASSWORD).await;
-    assert_eq!(socket.wait_for_close().await, Some(4401), "account deletion");
+
+    assert_eq!(socket.wait_for_close().await, Some(4401));
 }
 
 #[tokio::test]

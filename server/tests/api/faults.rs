@@ -1,4 +1,7 @@
-use std::cell::{Cell, RefCell};
+use std::{
+    cell::{Cell, RefCell},
+    time::Duration,
+};
 
 use futures_util::future::join_all;
 use reqwest::Method;
@@ -77,12 +80,12 @@ async fn acknowledged_awards_exist_exactly_once_after_sigkill_under_load() {
     load.run_with_faults(async || {
         let replacement = ServerProcess::start(&database.url).await;
         std::mem::replace(&mut process, replacement).kill().await;
-        load.client.replace(owner.on_instance(&process.client).client);
+        load.client.replace(owner.with_instance(&process.client).client);
     })
     .await;
 
     let expected_count = load.acknowledged_count.get() as i64;
-    assert_eq!(classroom.get_earned_points(&owner.on_instance(&process.client)).await, [expected_count, 0]);
+    assert_eq!(classroom.get_earned_points(&owner.with_instance(&process.client)).await, [expected_count, 0]);
     assert_eq!(database.count_rows("awards").await, expected_count);
 }
 
@@ -101,7 +104,7 @@ async fn acknowledged_awards_exist_exactly_once_after_database_connections_are_c
 #[tokio::test]
 async fn award_through_one_instance_reaches_devices_and_displays_on_another() {
     let ClassroomFixture { server, owner, classroom } = ClassroomFixture::create().await;
-    let remote_owner = owner.on_instance(&server.start_second_instance().await);
+    let remote_owner = owner.with_instance(&server.start_second_instance().await);
     let mut device = TestSocket::connect_to_events(&remote_owner.client).await;
     let mut display = classroom.connect_display(&remote_owner).await;
 
@@ -114,7 +117,7 @@ async fn award_through_one_instance_reaches_devices_and_displays_on_another() {
 #[tokio::test]
 async fn open_sockets_resume_across_instances_after_database_connections_are_cut() {
     let ClassroomFixture { server, owner, classroom } = ClassroomFixture::create().await;
-    let remote_owner = owner.on_instance(&server.start_second_instance().await);
+    let remote_owner = owner.with_instance(&server.start_second_instance().await);
     let mut display = classroom.connect_display(&remote_owner).await;
     let load = Load::new(&owner, &classroom);
 
@@ -129,7 +132,7 @@ async fn open_sockets_resume_across_instances_after_database_connections_are_cut
 #[tokio::test]
 async fn duplicate_sent_to_two_instances_at_once_awards_points_once() {
     let ClassroomFixture { server, owner, classroom } = ClassroomFixture::create().await;
-    let remote_owner = owner.on_instance(&server.start_second_instance().await);
+    let remote_owner = owner.with_instance(&server.start_second_instance().await);
 
     for _ in 0..20 {
         let operations = [classroom.build_award(&[classroom.ana_id], 1)];
@@ -137,4 +140,21 @@ async fn duplicate_sent_to_two_instances_at_once_awards_points_once() {
     }
 
     assert_eq!(classroom.get_earned_points(&owner).await, [20, 0]);
+}
+
+#[tokio::test]
+async fn award_that_timed_out_applies_once_when_it_is_repeated() {
+    let ClassroomFixture { server, owner, classroom } = ClassroomFixture::create().await;
+    let instance =
+        server.start_second_instance_with(|config| config.request_timeout = Duration::from_millis(100)).await;
+    let mut blocking_transaction = server.database.pool.begin().await.unwrap();
+    sqlx::query("SELECT FROM classrooms FOR UPDATE").execute(&mut *blocking_transaction).await.unwrap();
+    let operations = [classroom.build_award(&[classroom.ana_id], 2)];
+    let response = owner.with_instance(&instance).client.post("/ops", json!({ "operations": operations })).await;
+    assert_eq!(response.get_outcome(), "503 service_unavailable");
+    blocking_transaction.rollback().await.unwrap();
+
+    owner.apply_operations(&operations).await;
+
+    assert_eq!(classroom.get_earned_points(&owner).await, [2, 0]);
 }

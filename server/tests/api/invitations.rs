@@ -34,7 +34,18 @@ async fn mailed_code_works_for_any_account_in_any_case_and_with_spaces() {
 }
 
 #[tokio::test]
-async fn invitation_mail_has_the_link_and_keeps_the_class_name_as_text() {
+async fn invitation_mail_has_the_link() {
+    let fixture = ClassroomFixture::create().await;
+
+    let invitation = invite_teacher(&fixture, "okafor@example.com").await.get_json();
+
+    let mail = fixture.server.smtp.receive_mail().await;
+    let link = format!("https://points.example.com/invite/{}", invitation["code"].as_str().unwrap());
+    assert!(mail.text.contains(&link) && mail.html.contains(&link));
+}
+
+#[tokio::test]
+async fn invitation_mail_keeps_the_class_name_as_text() {
     let fixture = ClassroomFixture::create().await;
     let rename = fixture.classroom.build_operation("update_classroom", json!({ "name": "<b>小明</b>" }));
     fixture.owner.apply_operations(&[rename]).await;
@@ -42,9 +53,7 @@ async fn invitation_mail_has_the_link_and_keeps_the_class_name_as_text() {
     invite_teacher(&fixture, "okafor@example.com").await;
 
     let mail = fixture.server.smtp.receive_mail().await;
-    let link = format!("https://points.example.com/invite/{}", mail.get_code());
     assert_eq!(mail.subject, "Ms Rivera invited you to teach <b>小明</b> on Tallywood");
-    assert!(mail.text.contains(&link) && mail.html.contains(&link));
     assert!(mail.html.contains("小明") && !mail.html.contains("<b>"));
 }
 

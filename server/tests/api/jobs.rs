@@ -3,7 +3,9 @@ use serde_json::json;
 use tallywood_server::erase_expired_data;
 use tokio::try_join;
 
-use crate::support::{ClassroomFixture, TestClassroom, TestServer, format_hours_ago, get_field_values};
+use crate::support::{ClassroomFixture, TestClassroom, TestServer, format_hours_ago, get_field_values, wait_until};
+
+const EVERY_SECOND: &str = "* * * * * *";
 
 /// Runs the job twice at once, as two instances do.
 async fn run_jobs(server: &TestServer) {
@@ -102,4 +104,14 @@ async fn expired_codes_counters_invitations_and_sessions_are_erased() {
     for table in tables {
         assert_eq!(server.database.count_rows(table).await, 0, "{table}");
     }
+}
+
+#[tokio::test]
+async fn scheduler_runs_the_job() {
+    let server = TestServer::start_with(|config| config.job_schedule = EVERY_SECOND).await;
+    let teacher = server.create_teacher().await;
+
+    server.database.execute("UPDATE sessions SET last_connected_at = now() - interval '181 days'").await;
+
+    wait_until(async || teacher.client.get("/sync").await.get_outcome() == "401 unauthorized").await;
 }

@@ -1,3 +1,5 @@
+use std::iter::repeat_with;
+
 use futures_util::future::join_all;
 use reqwest::Method;
 use serde_json::{Value, json};
@@ -43,6 +45,35 @@ async fn archived_student_counts_only_once_restored() {
     let outcome = owner.post_operation(classroom.build_student_archival(classroom.ana_id, false)).await;
 
     assert_eq!(outcome, "limit_exceeded students");
+}
+
+#[tokio::test]
+async fn class_stores_at_most_600_students_with_the_archived_ones() {
+    let ClassroomFixture { server: _server, owner, classroom } = ClassroomFixture::create().await;
+    let operations: Vec<_> = repeat_with(Uuid::new_v4)
+        .take(600 - 2)
+        .flat_map(|id| [classroom.build_student_creation(id, "Cai"), classroom.build_student_archival(id, true)])
+        .collect();
+    owner.apply_operations(&operations).await;
+
+    let outcome = owner.post_operation(classroom.build_student_creation(Uuid::new_v4(), "Cai")).await;
+
+    assert_eq!(outcome, "limit_exceeded students");
+}
+
+#[tokio::test]
+async fn teacher_stores_at_most_500_classes_with_the_deleted_ones() {
+    let ClassroomFixture { server: _server, owner, .. } = ClassroomFixture::create().await;
+    let operations: Vec<_> = repeat_with(build_classroom_creation)
+        .take(500 - 1)
+        .flat_map(|creation| {
+            let deletion = add_client_id(json!({ "type": "delete_classroom", "classId": creation["classId"] }));
+            [creation, deletion]
+        })
+        .collect();
+    owner.apply_operations(&operations).await;
+
+    assert_eq!(owner.post_operation(build_classroom_creation()).await, "limit_exceeded classrooms");
 }
 
 #[tokio::test]

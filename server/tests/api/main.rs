@@ -22,6 +22,7 @@ mod openapi;
 mod operations;
 mod password_reset;
 mod roles;
+mod sign_in_throttle;
 mod startup;
 mod stats;
 mod support;

@@ -63,10 +63,20 @@ async fn malformed_operations_do_not_block_those_behind_them() {
 
     let invalid = "invalid_operation";
     assert_eq!(get_field_values(&results, "code"), json!([invalid, invalid, invalid, invalid, invalid, invalid, null]));
-    assert!(
-        half_emoji.contains(results[4]["clientId"].as_str().unwrap().parse::<Uuid>().unwrap().to_string().as_str())
-    );
     assert_eq!(classroom.get_earned_points(&owner).await, [2, 0]);
+}
+
+#[tokio::test]
+async fn result_of_a_malformed_operation_has_its_client_id() {
+    let ClassroomFixture { server: _server, owner, classroom } = ClassroomFixture::create().await;
+    let operation = classroom.build_student_creation(Uuid::new_v4(), "NAME");
+    let body = json!({ "operations": [operation] }).to_string().replace("NAME", r"\ud83d");
+
+    let response = owner.client.send_text(Method::POST, "/ops", body).await.get_json();
+
+    let expected_result =
+        json!({ "clientId": operation["clientId"], "status": "rejected", "code": "invalid_operation" });
+    assert_eq!(response["results"], json!([expected_result]));
 }
 
 #[tokio::test]
@@ -84,6 +94,41 @@ async fn constraint_violation_rejects_only_its_own_operation() {
 
     assert_eq!(outcomes, ["applied", "invalid_operation", "entity_not_found", "applied"]);
     assert_eq!(classroom.get_earned_points(&owner).await, [2, 1]);
+}
+
+#[tokio::test]
+async fn many_constraint_violations_run_each_operation_at_most_twice() {
+    let ClassroomFixture { server, owner, classroom } = ClassroomFixture::create().await;
+    let operations: Vec<_> =
+        (0..20).flat_map(|_| [classroom.ana_id, Uuid::new_v4()]).map(|id| classroom.build_award(&[id], 1)).collect();
+
+    assert_eq!(owner.post_operations(&operations).await, ["applied", "entity_not_found"].repeat(20));
+
+    // Each run of an award advances this sequence, and a rollback does not rewind it.
+    let sql = "SELECT last_value FROM history_order";
+    let run_count: i64 = sqlx::query_scalar(sql).fetch_one(&server.database.pool).await.unwrap();
+    assert!(run_count <= 2 * 40, "run_count is {run_count}");
+}
+
+#[tokio::test]
+async fn repeated_request_with_a_constraint_violation_changes_nothing() {
+    let ClassroomFixture { server: _server, owner, classroom } = ClassroomFixture::create().await;
+    let operations = [classroom.ana_id, Uuid::new_v4(), classroom.ben_id].map(|id| classroom.build_award(&[id], 1));
+    owner.post_operations(&operations).await;
+
+    assert_eq!(owner.post_operations(&operations).await, ["applied", "entity_not_found", "applied"]);
+    assert_eq!(classroom.get_earned_points(&owner).await, [1, 1]);
+}
+
+#[tokio::test]
+async fn reassignment_to_an_unknown_student_keeps_the_original_award() {
+    let ClassroomFixture { server: _server, owner, classroom } = ClassroomFixture::create().await;
+    let award = classroom.build_award(&[classroom.ana_id], 2);
+
+    let outcomes = owner.post_operations(&[award.clone(), classroom.build_reassignment(&award, Uuid::new_v4())]).await;
+
+    assert_eq!(outcomes, ["applied", "entity_not_found"]);
+    assert_eq!(classroom.get_earned_points(&owner).await, [2, 0]);
 }
 
 #[tokio::test]

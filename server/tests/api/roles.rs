@@ -71,7 +71,7 @@ async fn create_scenario(server: &TestServer, caller_kind: Caller) -> Scenario {
     let classroom = TestClassroom::create(&owner).await;
     let mut caller = server.create_teacher().await;
     match caller_kind {
-        Caller::Owner => caller = owner.on_instance(&server.client),
+        Caller::Owner => caller = owner.with_instance(&server.client),
         Caller::Coteacher => classroom.add_coteacher(&owner, &caller).await,
         Caller::RemovedCoteacher => {
             classroom.add_coteacher(&owner, &caller).await;

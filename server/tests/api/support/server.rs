@@ -42,7 +42,11 @@ impl TestServer {
 
     /// Starts another instance on the same database, and returns its signed-out client.
     pub async fn start_second_instance(&self) -> ApiClient {
-        start_instance(&self.database, &self.smtp, |_| {}).await
+        self.start_second_instance_with(|_| {}).await
+    }
+
+    pub async fn start_second_instance_with(&self, configure: impl FnOnce(&mut Config)) -> ApiClient {
+        start_instance(&self.database, &self.smtp, configure).await
     }
 
     pub async fn create_teacher(&self) -> TestTeacher {

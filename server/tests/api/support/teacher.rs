@@ -33,7 +33,7 @@ impl TestTeacher {
     }
 
     /// Returns this teacher's session on another server instance.
-    pub fn on_instance(&self, instance: &ApiClient) -> Self {
+    pub fn with_instance(&self, instance: &ApiClient) -> Self {
         let client = instance.with_token(self.client.token.as_ref().unwrap());
         Self { client, id: self.id.clone(), email: self.email.clone() }
     }
