@@ -37,7 +37,12 @@ async function waitForEmptyQueue(page: Page) {
   await expect.poll(() => getStoredKeys(page, ':operation:')).toEqual([]);
 }
 
-test('3 points awarded offline reach a second device once', async ({ page, context, teacher, openDevice }) => {
+test('acceptance check 6: 3 points awarded offline reach a second device once', async ({
+  page,
+  context,
+  teacher,
+  openDevice,
+}) => {
   const { id: classId } = await createClassroom(teacher);
   const behaviour = { behaviourId: crypto.randomUUID(), name: 'Bravery', points: 3, icon: 'star' };
   await teacher.sendOperations({ type: 'create_behaviour', classId, ...behaviour });
