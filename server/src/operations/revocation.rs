@@ -19,6 +19,10 @@ pub struct RevokeAwards {
     #[serde(rename = "points")]
     #[schema(value_type = i32)]
     _points: Points,
+    /// The batch's time, which lets the device update the goal at once. The server uses the stored time.
+    #[serde(rename = "awardedAt")]
+    #[schema(nullable = false)]
+    _awarded_at: Option<DateTime<Utc>>,
 }
 
 #[derive(Deserialize, ToSchema)]
