@@ -174,3 +174,22 @@ async fn client_that_sends_pongs_but_never_reads_is_dropped() {
     })
     .await;
 }
+
+#[tokio::test]
+async fn pongs_are_discarded_for_a_client_that_sends_pings_but_does_not_read() {
+    const PING_COUNT: usize = 300_000;
+    let fixture = ClassroomFixture::create().await;
+    let mut socket = TestSocket::connect_to_events(&fixture.owner.client).await;
+    for _ in 0..PING_COUNT {
+        socket.stream.feed(Message::Ping(vec![0; 125].into())).await.unwrap();
+    }
+
+    // The award's event marks the end of the queued pongs.
+    fixture.owner.apply_operations(&[fixture.classroom.build_award(&[fixture.classroom.ana_id], 1)]).await;
+    let mut pong_count = 0;
+    while let Some(Message::Pong(_)) = socket.receive_message().await {
+        pong_count += 1;
+    }
+
+    assert!(pong_count < PING_COUNT / 2, "pong_count is {pong_count}");
+}
