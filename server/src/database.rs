@@ -1,7 +1,7 @@
 use std::time::Duration;
 
 use anyhow::Context;
-use sqlx::{Connection, PgConnection, PgPool, postgres::PgPoolOptions};
+use sqlx::{Connection, PgConnection, PgPool, PgTransaction, postgres::PgPoolOptions};
 use tokio::time::{sleep, timeout};
 
 use crate::config::Config;
@@ -17,8 +17,6 @@ const SESSION_SETTINGS: [(&str, &str); 2] = [
     // Releases the row locks of an instance that lost its network in the middle of a transaction.
     ("idle_in_transaction_session_timeout", "30s"),
 ];
-
-pub const BEGIN_SNAPSHOT: &str = "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY";
 
 /// Migrates the database and returns a pool for it.
 pub async fn connect_database(config: &Config) -> anyhow::Result<PgPool> {
@@ -43,6 +41,12 @@ pub async fn connect_database(config: &Config) -> anyhow::Result<PgPool> {
             })
         })
         .connect_lazy_with(config.database.clone().options(SESSION_SETTINGS)))
+}
+
+/// Starts a read-only transaction whose queries all see the same data.
+/// It needs no commit: dropping it ends it, without delaying the response by a round trip.
+pub async fn begin_snapshot(pool: &PgPool) -> sqlx::Result<PgTransaction<'static>> {
+    pool.begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY").await
 }
 
 /// Returns the first two characters of the SQLSTATE, if PostgreSQL reported the error.

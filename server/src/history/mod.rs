@@ -13,7 +13,7 @@ pub use self::entries::{AwardBatch, HistoryFilter, Redemption, get_batches, get_
 use crate::{
     auth::Session,
     classrooms::get_role,
-    database::BEGIN_SNAPSHOT,
+    database::begin_snapshot,
     error::ApiResult,
     extract::{Json, Path, Query},
     state::AppState,
@@ -69,14 +69,13 @@ pub async fn get_history(
     Path(class_id): Path<Uuid>,
     Query(query): Query<HistoryQuery>,
 ) -> ApiResult<Json<HistoryPage>> {
-    let mut transaction = state.pool.begin_with(BEGIN_SNAPSHOT).await?;
+    let mut transaction = begin_snapshot(&state.pool).await?;
     get_role(&mut *transaction, session.teacher_id, class_id).await?;
     // One entry beyond the page shows whether another page follows.
     let filter =
         HistoryFilter { class_id, student_id: query.student_id, before: query.cursor, limit: PAGE_SIZE as i64 + 1 };
     let batches = get_batches(&mut transaction, &filter).await?;
     let redemptions = get_redemptions(&mut transaction, &filter).await?;
-    transaction.commit().await?;
 
     let mut entries: Vec<_> = batches.into_iter().map(|batch| HistoryEntry::Batch { batch }).collect();
     entries.extend(redemptions.into_iter().map(|redemption| HistoryEntry::Redemption { redemption }));

@@ -9,7 +9,7 @@ use super::{BehaviourPoints, DayPoints, period::Period, selection::StatsQuery, s
 use crate::{
     auth::Session,
     classrooms::get_role,
-    database::BEGIN_SNAPSHOT,
+    database::begin_snapshot,
     error::ApiResult,
     extract::{Json, Path, Query},
     state::AppState,
@@ -53,14 +53,13 @@ pub async fn get_reports(
     Path(class_id): Path<Uuid>,
     Query(query): Query<StatsQuery>,
 ) -> ApiResult<Json<Vec<StudentReport>>> {
-    let mut transaction = state.pool.begin_with(BEGIN_SNAPSHOT).await?;
+    let mut transaction = begin_snapshot(&state.pool).await?;
     get_role(&mut *transaction, session.teacher_id, class_id).await?;
     let selection = query.get_selection(&mut transaction, class_id).await?;
     let mut reports = Vec::new();
     for student_id in selection.student_ids {
         reports.push(get_report(&mut transaction, student_id, &selection.period).await?);
     }
-    transaction.commit().await?;
     Ok(Json(reports))
 }
 

@@ -19,7 +19,7 @@ use self::{
 };
 use crate::{
     auth::TokenHash,
-    database::BEGIN_SNAPSHOT,
+    database::begin_snapshot,
     error::{ApiResult, ErrorCode},
     extract::{Json, Query},
     limits::RESTORE_PERIOD_DAYS,
@@ -63,7 +63,7 @@ pub async fn get_changes(
     let device_versions = parse_versions(&query.since.unwrap_or_default())
         .ok_or_else(|| ErrorCode::InvalidRequest.with_message("since must be a list of <classId>:<version>"))?;
 
-    let mut transaction = state.pool.begin_with(BEGIN_SNAPSHOT).await?;
+    let mut transaction = begin_snapshot(&state.pool).await?;
     let teacher = get_teacher(&mut transaction, &token_hash, state.config.checkout.clone()).await?;
     let classrooms = sqlx::query!(
         "SELECT id, version, name, deleted_at FROM memberships JOIN classrooms ON id = class_id
@@ -89,7 +89,6 @@ pub async fn get_changes(
             response.classrooms.push(get_snapshot(&mut transaction, id).await?);
         }
     }
-    transaction.commit().await?;
     Ok(Json(response))
 }
 
