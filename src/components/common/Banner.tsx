@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { useDesignTokens } from '@/context/AppearanceContext';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import type { ColorName } from '@/theme/colors';
 import { radius } from '@/theme/radius';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/spacing';
@@ -33,6 +34,7 @@ interface BannerProps {
 export function Banner({ tone = 'info', icon, title, message, detail, action, singleLine }: BannerProps): ReactNode {
   const { colors } = useDesignTokens();
   const { fill, content } = TONES[tone];
+  useVoiceOverAnnouncement(tone === 'info' ? undefined : title);
 
   return (
     <View

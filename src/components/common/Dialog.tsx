@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog as PaperDialog } from 'react-native-paper';
 
 import { useDesignTokens } from '@/context/AppearanceContext';
@@ -8,6 +8,7 @@ import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
 
 import { AppText } from './AppText';
+import { ModalLayer } from './ModalLayer';
 
 export interface DialogProps extends PropsWithChildren {
   title: string;
@@ -18,19 +19,13 @@ export interface DialogProps extends PropsWithChildren {
   onClose?: () => void;
 }
 
-/** A dialog that is open while it is mounted. The `Modal` holds the focus and handles Escape and Android Back. */
+/** A dialog that is open while it is mounted. */
 export function Dialog({ title, message, actions, onClose, children }: DialogProps): ReactNode {
   const { colors } = useDesignTokens();
   const contentRef = useModalContentRef(title);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={() => onClose?.()}
-    >
+    <ModalLayer onRequestClose={() => onClose?.()}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
           <PaperDialog
@@ -52,7 +47,7 @@ export function Dialog({ title, message, actions, onClose, children }: DialogPro
           </PaperDialog>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -45,6 +45,8 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home indicator, so the footer needs no room for it.
+      keyboardVerticalOffset={footer ? spacing.sm - bottomPadding : 0}
       style={[
         styles.fill,
         { backgroundColor: colors[background], paddingLeft: insets.left, paddingRight: insets.right },
