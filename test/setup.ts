@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
+import { ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
@@ -24,6 +25,8 @@ jest.mock('expo-linking', () => ({
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 setUpTests();
+// Reanimated subscribes to a scroll view by its native tag, which the preset's mock lacks.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 // By default a query notifies from a timer, which fires after the `act` scope that caused it.
 notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
