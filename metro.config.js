@@ -7,4 +7,9 @@ const config = getDefaultConfig(__dirname);
 
 config.resolver.blockList.push(...IGNORED_DIRECTORIES.map((name) => new RegExp(`^${path.join(__dirname, name)}/`)));
 
+// Evaluates a module at its first use, so that start-up pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

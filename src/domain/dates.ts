@@ -2,7 +2,10 @@
  * A `localDate` is a calendar day in `yyyy-MM-dd` form. Once `getLocalDay` has derived it from an
  * instant, its arithmetic and formatting involve no time zone.
  */
-import { addDays, format, parseISO, startOfWeek } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfWeek } from 'date-fns/startOfWeek';
 import { formatInTimeZone } from 'date-fns-tz';
 
 /** Both dates are included. */

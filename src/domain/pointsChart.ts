@@ -1,4 +1,9 @@
-import { eachDayOfInterval, parseISO, startOfDay, startOfMonth, startOfWeek, startOfYear } from 'date-fns';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfWeek } from 'date-fns/startOfWeek';
+import { startOfYear } from 'date-fns/startOfYear';
 import { groupBy, maxBy, range } from 'es-toolkit';
 
 import { addDaysToLocalDate, formatLocalDate, toLocalDate, WEEK_OPTIONS, type DateRange } from './dates';

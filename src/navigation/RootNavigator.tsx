@@ -28,11 +28,11 @@ export function RootNavigator(): ReactNode {
     >
       {isSignedOut ? (
         <>
-          <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />
-          <Stack.Screen name="SignUp" component={SignUpScreen} options={{ title: 'Sign up' }} />
+          <Stack.Screen name="SignIn" getComponent={() => SignInScreen} options={{ title: 'Sign in' }} />
+          <Stack.Screen name="SignUp" getComponent={() => SignUpScreen} options={{ title: 'Sign up' }} />
           <Stack.Screen
             name="ForgotPassword"
-            component={ForgotPasswordScreen}
+            getComponent={() => ForgotPasswordScreen}
             options={{ title: 'Forgotten password' }}
           />
         </>
@@ -44,10 +44,14 @@ export function RootNavigator(): ReactNode {
         </>
       )}
       {/* Registered in both states, so that it stays in the stack through sign-in, sign-up and a password reset. */}
-      <Stack.Screen name="Invitation" component={InvitationScreen} options={{ title: 'Join a class' }} />
+      <Stack.Screen name="Invitation" getComponent={() => InvitationScreen} options={{ title: 'Join a class' }} />
       <Stack.Group navigationKey={isSignedOut ? 'signedOut' : 'signedIn'}>
-        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} options={{ title: 'Reset password' }} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: 'Privacy' }} />
+        <Stack.Screen
+          name="ResetPassword"
+          getComponent={() => ResetPasswordScreen}
+          options={{ title: 'Reset password' }}
+        />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} options={{ title: 'Privacy' }} />
       </Stack.Group>
     </Stack.Navigator>
   );

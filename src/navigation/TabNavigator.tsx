@@ -13,11 +13,11 @@ import { TABS } from './tabs';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const TAB_SCREENS = {
-  Classes: ClassesScreen,
-  Tools: ToolsScreen,
-  AllClassrooms: AllClassroomsScreen,
-  Settings: SettingsScreen,
+const TAB_SCREEN_GETTERS = {
+  Classes: () => ClassesScreen,
+  Tools: () => ToolsScreen,
+  AllClassrooms: () => AllClassroomsScreen,
+  Settings: () => SettingsScreen,
 };
 
 export function TabNavigator(): ReactNode {
@@ -26,7 +26,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => !isWideLayout && <TabBar {...props} />}>
       {TABS.map(({ name, label }) => (
-        <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} options={{ title: label }} />
+        <Tab.Screen key={name} name={name} getComponent={TAB_SCREEN_GETTERS[name]} options={{ title: label }} />
       ))}
     </Tab.Navigator>
   );

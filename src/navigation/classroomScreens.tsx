@@ -18,54 +18,70 @@ import { withClassroom } from './withClassroom';
 
 export const CLASSROOM_SCREENS = (
   <>
-    <Stack.Screen name="Board" component={withClassroom<'Board'>(BoardScreen)} options={{ title: 'Class board' }} />
+    <Stack.Screen
+      name="Board"
+      getComponent={withClassroom<'Board'>(() => BoardScreen)}
+      options={{ title: 'Class board' }}
+    />
     <Stack.Screen
       name="AddStudents"
-      component={withClassroom<'AddStudents'>(AddStudentsScreen)}
+      getComponent={withClassroom<'AddStudents'>(() => AddStudentsScreen)}
       options={{ title: 'Add students' }}
     />
     <Stack.Screen
       name="Students"
-      component={withClassroom<'Students'>(StudentsScreen)}
+      getComponent={withClassroom<'Students'>(() => StudentsScreen)}
       options={{ title: 'Students' }}
     />
     <Stack.Screen
       name="StudentEditor"
-      component={withClassroom<'StudentEditor'>(StudentEditorScreen)}
+      getComponent={withClassroom<'StudentEditor'>(() => StudentEditorScreen)}
       options={{ title: 'Edit student' }}
     />
-    <Stack.Screen name="Groups" component={withClassroom<'Groups'>(GroupsScreen)} options={{ title: 'Groups' }} />
+    <Stack.Screen
+      name="Groups"
+      getComponent={withClassroom<'Groups'>(() => GroupsScreen)}
+      options={{ title: 'Groups' }}
+    />
     <Stack.Screen
       name="Behaviours"
-      component={withClassroom<'Behaviours'>(BehavioursScreen)}
+      getComponent={withClassroom<'Behaviours'>(() => BehavioursScreen)}
       options={{ title: 'Behaviours' }}
     />
-    <Stack.Screen name="Rewards" component={withClassroom<'Rewards'>(RewardsScreen)} options={{ title: 'Rewards' }} />
+    <Stack.Screen
+      name="Rewards"
+      getComponent={withClassroom<'Rewards'>(() => RewardsScreen)}
+      options={{ title: 'Rewards' }}
+    />
     <Stack.Screen
       name="ClassSettings"
-      component={withClassroom<'ClassSettings'>(ClassSettingsScreen)}
+      getComponent={withClassroom<'ClassSettings'>(() => ClassSettingsScreen)}
       options={{ title: 'Class settings' }}
     />
     <Stack.Screen
       name="ClassTools"
-      component={withClassroom<'ClassTools'>(ClassToolsScreen)}
+      getComponent={withClassroom<'ClassTools'>(() => ClassToolsScreen)}
       options={{ title: 'Tools' }}
     />
-    <Stack.Screen name="Stats" component={withClassroom<'Stats'>(StatsScreen)} options={{ title: 'Stats' }} />
+    <Stack.Screen name="Stats" getComponent={withClassroom<'Stats'>(() => StatsScreen)} options={{ title: 'Stats' }} />
     <Stack.Screen
       name="StudentReport"
-      component={withClassroom<'StudentReport'>(StudentReportScreen)}
+      getComponent={withClassroom<'StudentReport'>(() => StudentReportScreen)}
       options={{ title: 'Student report' }}
     />
     <Stack.Screen
       name="BoardPrint"
-      component={withClassroom<'BoardPrint'>(BoardPrintScreen)}
+      getComponent={withClassroom<'BoardPrint'>(() => BoardPrintScreen)}
       options={{ title: 'Board print' }}
     />
-    <Stack.Screen name="Present" component={withClassroom<'Present'>(PresentScreen)} options={{ title: 'Present' }} />
+    <Stack.Screen
+      name="Present"
+      getComponent={withClassroom<'Present'>(() => PresentScreen)}
+      options={{ title: 'Present' }}
+    />
     <Stack.Screen
       name="LiveDisplay"
-      component={withClassroom<'LiveDisplay'>(LiveDisplayScreen)}
+      getComponent={withClassroom<'LiveDisplay'>(() => LiveDisplayScreen)}
       options={{ title: 'Live display' }}
     />
   </>

@@ -18,24 +18,33 @@ import { RewardPickerScreen } from '@/screens/tools/wheel/RewardPickerScreen';
 
 import { Stack } from './stack';
 
+/** `getComponent` postpones the evaluation of a screen's modules until it opens. */
 export const TEACHER_SCREENS = (
   <>
-    <Stack.Screen name="NewClass" component={NewClassScreen} options={{ title: 'New class' }} />
-    <Stack.Screen name="Paywall" component={PaywallScreen} options={{ title: 'Plans' }} />
-    <Stack.Screen name="Timer" component={TimerScreen} options={{ title: 'Timer' }} />
-    <Stack.Screen name="Stopwatch" component={StopwatchScreen} options={{ title: 'Stopwatch' }} />
-    <Stack.Screen name="NoiseMeter" component={NoiseMeterScreen} options={{ title: 'Noise meter' }} />
-    <Stack.Screen name="NamePicker" component={NamePickerScreen} options={{ title: 'Name picker' }} />
-    <Stack.Screen name="GroupMaker" component={GroupMakerScreen} options={{ title: 'Group maker' }} />
-    <Stack.Screen name="Directions" component={DirectionsScreen} options={{ title: 'Directions' }} />
-    <Stack.Screen name="RewardPicker" component={RewardPickerScreen} options={{ title: 'Reward picker' }} />
-    <Stack.Screen name="GamePicker" component={GamePickerScreen} options={{ title: 'Game picker' }} />
-    <Stack.Screen name="Profile" component={ProfileScreen} options={{ title: 'Profile' }} />
-    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} options={{ title: 'Change password' }} />
-    <Stack.Screen name="Coteachers" component={CoteachersScreen} options={{ title: 'Co-teachers' }} />
-    <Stack.Screen name="TimeZone" component={TimeZoneScreen} options={{ title: 'Time zone' }} />
-    <Stack.Screen name="Appearance" component={AppearanceScreen} options={{ title: 'Appearance' }} />
-    <Stack.Screen name="DeletedClasses" component={DeletedClassesScreen} options={{ title: 'Deleted classes' }} />
-    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} options={{ title: 'Delete account' }} />
+    <Stack.Screen name="NewClass" getComponent={() => NewClassScreen} options={{ title: 'New class' }} />
+    <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} options={{ title: 'Plans' }} />
+    <Stack.Screen name="Timer" getComponent={() => TimerScreen} options={{ title: 'Timer' }} />
+    <Stack.Screen name="Stopwatch" getComponent={() => StopwatchScreen} options={{ title: 'Stopwatch' }} />
+    <Stack.Screen name="NoiseMeter" getComponent={() => NoiseMeterScreen} options={{ title: 'Noise meter' }} />
+    <Stack.Screen name="NamePicker" getComponent={() => NamePickerScreen} options={{ title: 'Name picker' }} />
+    <Stack.Screen name="GroupMaker" getComponent={() => GroupMakerScreen} options={{ title: 'Group maker' }} />
+    <Stack.Screen name="Directions" getComponent={() => DirectionsScreen} options={{ title: 'Directions' }} />
+    <Stack.Screen name="RewardPicker" getComponent={() => RewardPickerScreen} options={{ title: 'Reward picker' }} />
+    <Stack.Screen name="GamePicker" getComponent={() => GamePickerScreen} options={{ title: 'Game picker' }} />
+    <Stack.Screen name="Profile" getComponent={() => ProfileScreen} options={{ title: 'Profile' }} />
+    <Stack.Screen
+      name="ChangePassword"
+      getComponent={() => ChangePasswordScreen}
+      options={{ title: 'Change password' }}
+    />
+    <Stack.Screen name="Coteachers" getComponent={() => CoteachersScreen} options={{ title: 'Co-teachers' }} />
+    <Stack.Screen name="TimeZone" getComponent={() => TimeZoneScreen} options={{ title: 'Time zone' }} />
+    <Stack.Screen name="Appearance" getComponent={() => AppearanceScreen} options={{ title: 'Appearance' }} />
+    <Stack.Screen
+      name="DeletedClasses"
+      getComponent={() => DeletedClassesScreen}
+      options={{ title: 'Deleted classes' }}
+    />
+    <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} options={{ title: 'Delete account' }} />
   </>
 );

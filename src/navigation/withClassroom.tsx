@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import type { ComponentType } from 'react';
 
 import { useClassroom } from '@/hooks/useClassroom';
@@ -5,13 +6,20 @@ import { MissingClassroomScreen } from '@/screens/status/MissingClassroomScreen'
 
 import type { ClassroomParamList, ClassroomScreenProps, ScreenProps } from './routes';
 
-/** Gives a screen its class, or replaces it when the class was deleted or is no longer shared. */
+/**
+ * Returns a `getComponent` prop whose component gives a screen its class, or replaces the screen when the class was
+ * deleted or is no longer shared.
+ */
 export function withClassroom<Name extends keyof ClassroomParamList>(
-  Component: ComponentType<ClassroomScreenProps<Name>>,
-): ComponentType<ScreenProps<Name> & { route: { params: { classId: string } } }> {
-  return function ClassroomRoute(props) {
-    const classroom = useClassroom(props.route.params.classId);
-    if (!classroom) return <MissingClassroomScreen />;
-    return <Component key={classroom.id} {...props} classroom={classroom} />;
-  };
+  getScreen: () => ComponentType<ClassroomScreenProps<Name>>,
+): () => ComponentType<ScreenProps<Name> & { route: { params: { classId: string } } }> {
+  // The navigator calls `getComponent` on every render, and would remount a new component.
+  return once(() => {
+    const Component = getScreen();
+    return function ClassroomRoute(props) {
+      const classroom = useClassroom(props.route.params.classId);
+      if (!classroom) return <MissingClassroomScreen />;
+      return <Component key={classroom.id} {...props} classroom={classroom} />;
+    };
+  });
 }
