@@ -1,10 +1,11 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 
 import { CREATURE_IMAGES } from '@/constants/creatureImages';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import { parseAvatarId } from '@/domain/avatars';
 import { AVATAR_BACKGROUNDS, type ColorName } from '@/theme/colors';
+
+import { AvatarImage } from './AvatarImage';
 
 interface AvatarProps {
   avatarId: string;
@@ -20,15 +21,17 @@ export function Avatar({ avatarId, size = 40, muted, ringColor, ringWidth = 2 }:
   const { creature, colourIndex } = parseAvatarId(avatarId);
 
   return (
-    <Image
+    <AvatarImage
       source={CREATURE_IMAGES[creature][muted ? 'grey' : 'colour']}
-      accessibilityLabel=""
-      cachePolicy="memory"
-      style={[
-        { width: size, height: size, borderRadius: size / 2, backgroundColor: AVATAR_BACKGROUNDS[colourIndex] },
-        muted && { backgroundColor: colors.surfaceMuted, opacity: 0.45 },
-        ringColor && { borderColor: colors[ringColor], borderWidth: ringWidth },
-      ]}
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / 2,
+        borderWidth: ringColor ? ringWidth : 0,
+        borderColor: ringColor && colors[ringColor],
+        backgroundColor: muted ? colors.surfaceMuted : AVATAR_BACKGROUNDS[colourIndex],
+        opacity: muted ? 0.45 : 1,
+      }}
     />
   );
 }

@@ -12,6 +12,8 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 export const SHEET_MAX_WIDTH = 560;
+/** Critically damped. The library's own spring takes several frames to bring the sheet into view. */
+const OPENING_SPRING = { mass: 1, stiffness: 784, damping: 56, overshootClamping: true };
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -58,6 +60,8 @@ export function Sheet({
       ref={sheetRef}
       gestureEnabled
       animated={!reducedMotion}
+      initialTranslateFactor={1}
+      openAnimationConfig={OPENING_SPRING}
       drawUnderStatusBar={false}
       overlayColor={colors.scrim}
       defaultOverlayOpacity={1}

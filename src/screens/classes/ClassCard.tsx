@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -28,7 +29,6 @@ interface ClassCardProps {
   classroom: Classroom;
   accent: AccentName;
   width: number;
-  onPress: () => void;
 }
 
 function describeSharing(classroom: Classroom, teacherId: string): string | undefined {
@@ -38,7 +38,9 @@ function describeSharing(classroom: Classroom, teacherId: string): string | unde
   return coteachers[0] && `With ${coteachers[0].displayName}`;
 }
 
-export function ClassCard({ classroom, accent, width, onPress }: ClassCardProps): ReactNode {
+/** Memoised: the list stays mounted behind the board, where an award must render only its own class's card. */
+export const ClassCard = memo(function ClassCard({ classroom, accent, width }: ClassCardProps): ReactNode {
+  const navigation = useNavigation();
   const { accents, textScale } = useDesignTokens();
   const students = classroom.students.filter((student) => !student.archived);
   const studentCount = students.length === 0 ? 'No students yet' : formatCount(students.length, 'student');
@@ -48,7 +50,7 @@ export function ClassCard({ classroom, accent, width, onPress }: ClassCardProps)
   return (
     <Card
       aria-label={[classroom.name, studentCount, formatCount(points, 'point'), sharing].filter(Boolean).join(', ')}
-      onPress={onPress}
+      onPress={() => navigation.navigate('Board', { classId: classroom.id })}
       style={[styles.card, textScale < STACKED_TEXT_SCALE && styles.row]}
     >
       <View style={styles.details}>
@@ -67,7 +69,7 @@ export function ClassCard({ classroom, accent, width, onPress }: ClassCardProps)
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.sm, minHeight: 178, padding: spacing.sm },

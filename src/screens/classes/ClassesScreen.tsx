@@ -16,12 +16,14 @@ import { useClassrooms } from '@/hooks/useClassrooms';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useDeletedClassrooms } from '@/hooks/useDeletedClassrooms';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useProgressiveList } from '@/hooks/useProgressiveList';
 import type { AccentName } from '@/theme/accents';
 import { spacing } from '@/theme/spacing';
 
 import { ClassCard } from './ClassCard';
 
 const MIN_CARD_WIDTH = 340;
+const INITIAL_ROW_COUNT = 5;
 const CARD_ACCENTS: AccentName[] = ['green', 'blue', 'orange', 'purple', 'teal', 'pink'];
 
 export function ClassesScreen(): ReactNode {
@@ -32,6 +34,7 @@ export function ClassesScreen(): ReactNode {
   const { textScale } = useDesignTokens();
   const contentWidth = useContentWidth('wide');
   const columnCount = Math.max(1, Math.floor(contentWidth / (MIN_CARD_WIDTH * textScale)));
+  const renderedClassrooms = useProgressiveList(classrooms, INITIAL_ROW_COUNT * columnCount);
   const [capacityError, setCapacityError] = useState<string>();
 
   const openNewClass = (): void => {
@@ -72,13 +75,12 @@ export function ClassesScreen(): ReactNode {
       ) : (
         <>
           <Grid columnCount={columnCount} gap={spacing.md}>
-            {classrooms.map((classroom, index) => (
+            {renderedClassrooms.map((classroom, index) => (
               <ClassCard
                 key={classroom.id}
                 classroom={classroom}
                 accent={CARD_ACCENTS[index % CARD_ACCENTS.length] ?? 'green'}
                 width={contentWidth / columnCount}
-                onPress={() => navigation.navigate('Board', { classId: classroom.id })}
               />
             ))}
           </Grid>

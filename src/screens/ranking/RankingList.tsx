@@ -10,6 +10,7 @@ import { useDesignTokens } from '@/context/AppearanceContext';
 import { formatCount } from '@/domain/formatCount';
 import { getPodium, type RankingEntry } from '@/domain/overallRanking';
 import { filterByQuery } from '@/domain/search';
+import { useProgressiveList } from '@/hooks/useProgressiveList';
 import { spacing } from '@/theme/spacing';
 
 import { Podium } from './Podium';
@@ -17,6 +18,7 @@ import { RankingRow } from './RankingRow';
 
 /** Above this text size, three names no longer fit side by side. */
 const MAX_PODIUM_TEXT_SCALE = 1.4;
+const INITIAL_ROW_COUNT = 20;
 
 interface RankingListProps {
   ranking: RankingEntry[];
@@ -30,6 +32,8 @@ export function RankingList({ ranking, query }: RankingListProps): ReactNode {
   const isFiltered = query.trim() !== '';
   const podium = isFiltered || textScale > MAX_PODIUM_TEXT_SCALE ? [] : getPodium(ranking);
   const rows = isFiltered ? filterByQuery(ranking, query) : ranking.slice(podium.length);
+  // FlashList estimates the position of every row before it shows the first.
+  const listedRows = useProgressiveList(rows, INITIAL_ROW_COUNT);
   const studentCount = formatCount(ranking.length, 'student');
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
@@ -40,7 +44,7 @@ export function RankingList({ ranking, query }: RankingListProps): ReactNode {
   return (
     <FlashList
       ref={listRef}
-      data={rows}
+      data={listedRows}
       keyExtractor={({ student }) => student.id}
       // By default the list would follow a student whose rank changes.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,11 +1,14 @@
 import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { TileLayout } from '@/components/students/tileLayout';
 import { filterStudents, type BoardFilter } from '@/domain/boardFilter';
 import type { Student } from '@/domain/types';
+import { useProgressiveList } from '@/hooks/useProgressiveList';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useToday } from '@/hooks/useToday';
+import { TILE_GAP } from '@/theme/tiles';
 
 import type { BoardController } from '../useBoardController';
 import type { ActiveEffect } from './AwardEffect';
@@ -22,6 +25,8 @@ interface BoardTilesProps {
 /** Reduces the board's state to the few props of each memoised tile. */
 export function BoardTiles({ board, filter, students, layout, effects }: BoardTilesProps): ReactNode {
   const today = useToday();
+  const visibleRowCount = Math.floor(useWindowDimensions().height / (layout.height + TILE_GAP));
+  const renderedStudents = useProgressiveList(students, visibleRowCount * layout.columnCount);
   const pressTile = useStableCallback(board.pressTile);
   const longPressTile = useStableCallback(board.longPressTile);
   const { classroom, mode, attendance, quickAwards } = board;
@@ -40,7 +45,7 @@ export function BoardTiles({ board, filter, students, layout, effects }: BoardTi
     return isDone ? 'Done' : undefined;
   }
 
-  return students.map((student) => {
+  return renderedStudents.map((student) => {
     const isAbsent = attendance.absentStudentIds.has(student.id);
     return (
       <BoardTile
