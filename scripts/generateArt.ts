@@ -24,11 +24,17 @@ function renderAdaptiveIcon(): Sharp {
   });
 }
 
+/** Android draws a notification's icon from its alpha channel, and expects it to be white. */
+function renderNotificationIcon(): Sharp {
+  return renderSvg(LOGO_PATH, 96).linear([0, 0, 0], [255, 255, 255]);
+}
+
 async function generateArt(): Promise<void> {
   await mkdir('assets/icons', { recursive: true });
   await renderSvg(APP_ICON_PATH, 1024).removeAlpha().toFile('assets/icons/app-icon.png');
   await renderAdaptiveIcon().toFile('assets/icons/adaptive-icon.png');
   await renderSvg(LOGO_PATH, 512).toFile('assets/icons/splash.png');
+  await renderNotificationIcon().toFile('assets/icons/notification.png');
   await renderSvg(LOGO_PATH, 96).toFile('assets/icons/favicon.png');
   await renderSvg(APP_ICON_PATH, 512).toFile('public/icon-512.png');
 

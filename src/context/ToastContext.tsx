@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { AppText } from '@/components/common/AppText';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { radius } from '@/theme/radius';
 import { CONTENT_WIDTHS } from '@/theme/spacing';
 
@@ -16,6 +17,7 @@ const ToastContext = createContext<ShowToast | null>(null);
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState({ key: 0, message: '', isVisible: false });
+  useVoiceOverAnnouncement(toast.isVisible ? toast.message : undefined);
 
   const showToast: ShowToast = (message) => setToast(({ key }) => ({ key: key + 1, message, isVisible: true }));
 

@@ -14,7 +14,11 @@ test('the shortfall includes a deficit, and the balance is not negative', () => 
 });
 
 test('only the students who cannot afford the reward are named', () => {
-  const students = [buildStudent({ earnedPoints: 5 }), buildStudent({ nickname: 'Ben' }), buildStudent({ nickname: 'Cleo' })];
+  const students = [
+    buildStudent({ earnedPoints: 5 }),
+    buildStudent({ nickname: 'Ben' }),
+    buildStudent({ nickname: 'Cleo' }),
+  ];
 
   expect(describeShortfall(students, reward)).toBe('Ben and Cleo have fewer than 5.');
 });

@@ -5,6 +5,8 @@ import { DARK_COLORS, HIGH_CONTRAST_COLORS, LIGHT_COLORS, type Colors } from './
 import { TYPOGRAPHY, type TextVariant, type TextVariantStyle } from './typography';
 
 const LARGER_TEXT_SCALE = 1.25;
+/** `AppText` follows the system's text size this far. iOS goes on to more than 3.5. */
+const MAX_FONT_SCALE = 2;
 
 export interface DesignTokenOptions {
   scheme: 'light' | 'dark';
@@ -66,7 +68,7 @@ export function buildDesignTokens(options: DesignTokenOptions): DesignTokens {
       lineHeight: Math.round(style.lineHeight * scale),
     })),
     borderWidth: options.highContrast ? 2 : 1,
-    textScale: scale * options.fontScale,
+    textScale: scale * Math.min(options.fontScale, MAX_FONT_SCALE),
     reducedMotion: options.reducedMotion,
     reducedStimulation: options.reducedStimulation,
   };

@@ -8,7 +8,10 @@ const getCreatedBehaviourNames = (server) =>
   server.operations.filter(({ type }) => type === 'create_behaviour').map(({ name }) => name);
 
 test('a class’s card totals the earned points of its current students', async () => {
-  const students = [buildStudent({ earnedPoints: 7, spentPoints: 5 }), buildStudent({ earnedPoints: 9, archived: true })];
+  const students = [
+    buildStudent({ earnedPoints: 7, spentPoints: 5 }),
+    buildStudent({ earnedPoints: 9, archived: true }),
+  ];
   await renderApp({ classrooms: [buildClassroom({ students })] });
 
   expect(await screen.findByRole('button', { name: '4B, 1 student, 7 points' })).toBeOnTheScreen();

@@ -66,7 +66,10 @@ test('a deleted student is restored with their points', async () => {
 });
 
 test('restoring a student into a full class is refused with the limit', async () => {
-  const students = [...Array.from({ length: 60 }, () => buildStudent()), buildStudent({ nickname: 'Zed', archived: true })];
+  const students = [
+    ...Array.from({ length: 60 }, () => buildStudent()),
+    buildStudent({ nickname: 'Zed', archived: true }),
+  ];
   const { server } = await renderApp({ path, classrooms: [buildClassroom({ students })] });
 
   await pressControl('Restore Zed');
