@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
+import { cleanupAsync } from '@testing-library/react-native/pure';
 import { ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -35,3 +36,5 @@ notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
 jest.setTimeout(60_000);
 
 beforeEach(() => AsyncStorage.clear());
+// Testing Library's own cleanup first yields to the event loop, where a library's timer can render outside `act`.
+afterEach(() => cleanupAsync());

@@ -1,5 +1,5 @@
 import { Formik, type FormikProps, type FormikValues } from 'formik';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import type { Schema } from 'yup';
 
 import { Button } from './Button';
@@ -34,22 +34,27 @@ export function FormSheet<Values extends FormikValues, Output>({
   children,
 }: FormSheetProps<Values, Output>): ReactNode {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const formRef = useRef<FormikProps<Values>>(null);
 
   const submitValues = (values: Values): void => {
     onSubmit(schema.cast(values));
     onClose();
   };
 
+  // Reads a ref, because the sheet library's swipe gesture keeps the callback of the first render.
+  const canClose = (): boolean => {
+    const isDirty = formRef.current?.dirty ?? false;
+    setIsConfirmingDiscard(isDirty);
+    return !isDirty;
+  };
+
   return (
-    <Formik initialValues={initialValues} validationSchema={schema} onSubmit={submitValues}>
+    <Formik innerRef={formRef} initialValues={initialValues} validationSchema={schema} onSubmit={submitValues}>
       {(form) => (
         <Sheet
           title={title}
           subtitle={subtitle}
-          canClose={() => {
-            setIsConfirmingDiscard(form.dirty);
-            return !form.dirty;
-          }}
+          canClose={canClose}
           onClose={onClose}
           footer={
             <ButtonRow>
