@@ -8,6 +8,8 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { formatInTimeZone } from 'date-fns-tz';
 
+import { getUsableTimeZone } from './usableTimeZone';
+
 /** Both dates are included. */
 export interface DateRange {
   from: string;
@@ -62,12 +64,12 @@ export function formatDateRange({ from, to }: DateRange): string {
 
 /** "9:38" or "14:05". `time` is an ISO 8601 string or milliseconds since the epoch. */
 export function formatTime(time: string | number, timeZone: string): string {
-  return formatInTimeZone(time, timeZone, 'H:mm');
+  return formatInTimeZone(time, getUsableTimeZone(timeZone), 'H:mm');
 }
 
 /** "15 January 2027". `time` is an ISO 8601 string or milliseconds since the epoch. */
 export function formatDate(time: string | number, timeZone: string): string {
-  return formatInTimeZone(time, timeZone, 'd MMMM yyyy');
+  return formatInTimeZone(time, getUsableTimeZone(timeZone), 'd MMMM yyyy');
 }
 
 function isSameYear(firstDate: string, secondDate: string): boolean {

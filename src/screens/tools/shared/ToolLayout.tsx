@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import type { Size } from '@/domain/geometry';
 import { useFullScreen } from '@/hooks/useFullScreen';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useKeepScreenAwake } from '@/hooks/useKeepScreenAwake';
 import { radius } from '@/theme/radius';
 import { CONTENT_WIDTHS, MIN_TARGET_SIZE, spacing } from '@/theme/spacing';
@@ -51,6 +52,7 @@ export function ToolLayout({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   useFullScreen(isFocused && isFullScreen);
+  useHardwareBack(isFocused && isFullScreen, () => setIsFullScreen(false));
   useKeepScreenAwake(isFocused && keepsScreenAwake);
 
   const hasSettings = Boolean(settings) && !isFullScreen;
@@ -112,7 +114,13 @@ export function ToolLayout({
           ]}
         >
           {hasSettings && (
-            <ScrollView tabIndex={0} style={styles.column} contentContainerStyle={styles.settings}>
+            <ScrollView
+              tabIndex={0}
+              // Touches in a sheet among the settings pass through this view, which would spend the first on the keyboard.
+              keyboardShouldPersistTaps="handled"
+              style={styles.column}
+              contentContainerStyle={styles.settings}
+            >
               {settings}
             </ScrollView>
           )}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime, suspendApp } from '../../../../test/clock';
+import { pressHardwareBack } from '../../../../test/hardwareBack';
 import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
 
@@ -34,6 +35,14 @@ test('the fastest lap is marked', async () => {
   await pressButton('Lap');
 
   expect(screen.getByLabelText('Lap 2 · Fastest, 00:01.5, total 00:03.5')).toBeOnTheScreen();
+});
+
+test('Android’s Back leaves full screen before it leaves the tool', async () => {
+  await pressButton('Full screen');
+
+  await pressHardwareBack();
+
+  expect(screen.getByRole('button', { name: 'Full screen' })).toBeOnTheScreen();
 });
 
 test('reset returns to zero', async () => {
