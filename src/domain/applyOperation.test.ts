@@ -67,6 +67,17 @@ test('revoking an award older than the snapshot uses the amount in the operation
   expect(students).toMatchObject([{ earnedPoints: 8 }, { earnedPoints: 0 }]);
 });
 
+test.each([
+  ['2025-03-04T09:00:00Z', 8],
+  ['2025-03-02T09:00:00Z', 10],
+])('revoking an award of %s, older than the snapshot, leaves a goal of 3 March at %i', (awardedAt, expectedPoints) => {
+  const goal = { name: 'Picnic', targetPoints: 50, progressPoints: 10, startedAt: '2025-03-03T09:00:00Z' };
+
+  const result = applyToClassroom({ ...classroomWithOlderHistory, goal }, { ...revocation, awardedAt });
+
+  expect(result.goal.progressPoints).toBe(expectedPoints);
+});
+
 test('reassigning an award older than the snapshot moves the amount in the operation', () => {
   const { students } = applyToClassroom(classroomWithOlderHistory, reassignment);
 

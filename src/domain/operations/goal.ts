@@ -2,7 +2,9 @@ import { sumBy } from 'es-toolkit';
 
 import type { AwardBatch, Classroom, Goal, OperationOfType } from '../types';
 
-function isAwardedSince(batch: AwardBatch, startedAt: string): boolean {
+type BatchAmount = Pick<AwardBatch, 'points' | 'awardedAt'>;
+
+function isAwardedSince(batch: BatchAmount, startedAt: string): boolean {
   return Date.parse(batch.awardedAt) >= Date.parse(startedAt);
 }
 
@@ -28,7 +30,7 @@ export function setGoal(classroom: Classroom, { goal }: OperationOfType<'set_goa
 }
 
 /** Counts `awardCount` awards of `batch` towards `goal`. A negative `awardCount` removes them. */
-export function addGoalProgress(goal: Goal | null, batch: AwardBatch, awardCount: number): Goal | null {
+export function addGoalProgress(goal: Goal | null, batch: BatchAmount, awardCount: number): Goal | null {
   if (!goal || !isAwardedSince(batch, goal.startedAt)) {
     return goal;
   }
