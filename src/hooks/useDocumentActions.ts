@@ -18,7 +18,7 @@ interface DocumentTask {
   sendDocument: (printDocument: PrintDocument) => Promise<void>;
 }
 
-interface DocumentActions {
+export interface DocumentActions {
   printDocument: () => void;
   sharePdf: () => void;
   composeEmail: (message: Omit<EmailDraft, 'attachment'>) => void;

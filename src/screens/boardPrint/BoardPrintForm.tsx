@@ -2,9 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
-import { ButtonRow } from '@/components/common/ButtonRow';
-import { FieldError } from '@/components/common/FieldError';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
@@ -21,10 +18,13 @@ import { buildBoardDocument, buildBoardPages } from '@/print/board/boardDocument
 import { spacing } from '@/theme/spacing';
 
 import { BoardPreview } from './BoardPreview';
+import { BoardPrintButtons } from './BoardPrintButtons';
 import { LayoutPicker } from './LayoutPicker';
 
 const CONTROLS_WIDTH = 344;
 const SIDE_BY_SIDE_MIN_WIDTH = 640;
+/** In a lower window the buttons share one row, which leaves room for the options. */
+const TWO_ROW_MIN_HEIGHT = 700;
 
 interface BoardPrintFormProps {
   header: ReactNode;
@@ -43,32 +43,12 @@ export function BoardPrintForm({ header, classroom, onPresent }: BoardPrintFormP
   const windowSize = useWindowDimensions();
   const contentWidth = useContentWidth('wide');
   const isSideBySide = windowSize.width > windowSize.height && contentWidth >= SIDE_BY_SIDE_MIN_WIDTH;
-
-  const buttons = (
-    <View style={styles.buttons}>
-      {actions.errorMessage && <FieldError message={actions.errorMessage} />}
-      <ButtonRow>
-        <Button
-          grow
-          variant="tonal"
-          icon={actions.shareIcon}
-          label={actions.shareLabel}
-          loading={actions.pendingAction === 'share'}
-          onPress={actions.sharePdf}
-        />
-        <Button grow variant="tonal" icon="easel-outline" label="Present" onPress={() => onPresent(options)} />
-      </ButtonRow>
-      <Button
-        icon="print-outline"
-        label="Print"
-        loading={actions.pendingAction === 'print'}
-        onPress={actions.printDocument}
-      />
-    </View>
-  );
+  const isLow = windowSize.height < TWO_ROW_MIN_HEIGHT;
+  const hasFooter = isLow || !isSideBySide;
+  const buttons = <BoardPrintButtons actions={actions} singleRow={isLow} onPresent={() => onPresent(options)} />;
 
   return (
-    <Screen width="wide" header={header} footer={!isSideBySide && buttons}>
+    <Screen width="wide" header={header} footer={hasFooter && buttons}>
       <View style={[styles.sections, isSideBySide && styles.sideBySide]}>
         <BoardPreview
           boardPages={boardPages}
@@ -93,7 +73,7 @@ export function BoardPrintForm({ header, classroom, onPresent }: BoardPrintFormP
             )}
           </Section>
           <PaperSizeControl />
-          {isSideBySide && buttons}
+          {!hasFooter && buttons}
         </View>
       </View>
     </Screen>
@@ -105,5 +85,4 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
   controls: { width: CONTROLS_WIDTH },
   sortNote: { minHeight: 44 },
-  buttons: { gap: spacing.sm },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { FieldError } from '@/components/common/FieldError';
-import { IconButton } from '@/components/common/IconButton';
+import { SharePdfButton } from '@/components/reports/SharePdfButton';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import type { ReportContent } from '@/domain/reportContent';
 import { useDocumentActions } from '@/hooks/useDocumentActions';
@@ -22,15 +22,7 @@ export function ReportActions({ content }: { content: ReportContent }): ReactNod
     <>
       {actions.errorMessage && <FieldError message={actions.errorMessage} />}
       <ButtonRow>
-        <IconButton
-          icon={actions.shareIcon}
-          label={actions.shareLabel}
-          size={56}
-          color="primary"
-          fill="primaryContainer"
-          disabled={actions.pendingAction === 'share'}
-          onPress={actions.sharePdf}
-        />
+        <SharePdfButton actions={actions} />
         <Button
           grow
           variant="tonal"
