@@ -59,3 +59,22 @@ test('a list edited offline reaches another device after reconnecting', async ({
 
   await expect(otherPage.getByTestId('wheel-face').getByText('Pyjama day')).toBeVisible();
 });
+
+test('leaving the browser’s full screen also leaves the tool’s', async ({ page, teacher }) => {
+  await openSignedIn(page, teacher, '/tools/stopwatch');
+  await getButton(page, 'Full screen').click();
+  await page.waitForFunction(() => document.fullscreenElement);
+
+  await page.evaluate(() => document.exitFullscreen());
+
+  await expect(getButton(page, 'Full screen')).toBeVisible();
+});
+
+test('the name picker keeps the keyboard’s focus for the next pick', async ({ page, teacher }) => {
+  await createClassroom(teacher);
+  await openSignedIn(page, teacher, '/tools/name-picker');
+
+  await getButton(page, 'Pick a name').press('Enter');
+
+  await expect(getButton(page, 'Pick again')).toBeFocused();
+});

@@ -1,12 +1,21 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
-/** Puts the browser in full screen while `isActive` is true. The user can still leave it with Escape. */
-export function useFullScreen(isActive: boolean): void {
+/** Puts the browser in full screen while `isActive` is true. Calls `onExit` when the user leaves it, as with Escape. */
+export function useFullScreen(isActive: boolean, onExit?: () => void): void {
+  const handleChange = useEffectEvent(() => {
+    if (!document.fullscreenElement) onExit?.();
+  });
+
   useEffect(() => {
     // Safari on iPhone has no Fullscreen API.
     if (!isActive || !document.fullscreenEnabled) return;
+    const listener = (): void => handleChange();
+    document.addEventListener('fullscreenchange', listener);
     // The browser refuses without a recent user gesture, as after a reload. The page then fills the window.
     const pendingRequest = document.documentElement.requestFullscreen().catch(console.warn);
-    return () => void pendingRequest.then(() => document.fullscreenElement && document.exitFullscreen());
+    return () => {
+      document.removeEventListener('fullscreenchange', listener);
+      void pendingRequest.then(() => document.fullscreenElement && document.exitFullscreen());
+    };
   }, [isActive]);
 }

@@ -17,6 +17,8 @@ function NamePicker({ classroom, presentStudents }: StudentToolProps): ReactNode
   const { openAwardSheet, awardOverlay } = useToolAward(classroom);
   const { isFullScreen } = useToolRoute();
   const { textScale } = useDesignTokens();
+  // The button is never disabled, which would drop the keyboard's focus.
+  const pickLabel = winner ? 'Pick again' : 'Pick a name';
   const hasIcons = !isFullScreen && textScale <= 1;
 
   return (
@@ -35,8 +37,7 @@ function NamePicker({ classroom, presentStudents }: StudentToolProps): ReactNode
             grow
             variant={winner ? 'tonal' : 'primary'}
             icon={hasIcons ? 'shuffle' : undefined}
-            label={winner ? 'Pick again' : 'Pick a name'}
-            loading={isPicking}
+            label={isPicking ? 'Picking…' : pickLabel}
             onPress={pickName}
           />
           {winner && (

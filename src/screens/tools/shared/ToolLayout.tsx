@@ -9,7 +9,6 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import type { Size } from '@/domain/geometry';
 import { useFullScreen } from '@/hooks/useFullScreen';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useKeepScreenAwake } from '@/hooks/useKeepScreenAwake';
 import { radius } from '@/theme/radius';
 import { CONTENT_WIDTHS, MIN_TARGET_SIZE, spacing } from '@/theme/spacing';
@@ -51,8 +50,7 @@ export function ToolLayout({
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  useFullScreen(isFocused && isFullScreen);
-  useHardwareBack(isFocused && isFullScreen, () => setIsFullScreen(false));
+  useFullScreen(isFocused && isFullScreen, () => setIsFullScreen(false));
   useKeepScreenAwake(isFocused && keepsScreenAwake);
 
   const hasSettings = Boolean(settings) && !isFullScreen;

@@ -28,7 +28,7 @@ interface WheelProps {
 
 export function Wheel({ diameter, items, spin }: WheelProps): ReactNode {
   const { colors } = useDesignTokens();
-  const { rotation, isSpinning, winnerIndex, start } = spin;
+  const { rotation, winnerIndex, startSpin } = spin;
   const segmentAngle = getSegmentAngle(items.length);
   const square = { width: diameter, height: diameter };
   const hubSize = diameter * 0.2;
@@ -44,8 +44,7 @@ export function Wheel({ diameter, items, spin }: WheelProps): ReactNode {
   return (
     <Touchable
       aria-label={`Spin the wheel: ${items.join(', ')}`}
-      disabled={isSpinning}
-      onPress={start}
+      onPress={startSpin}
       style={[styles.wheel, square, { marginTop: diameter * (WHEEL_HEIGHT_RATIO - 1) }]}
     >
       <Animated.View aria-hidden testID="wheel-face" style={[styles.layer, square, faceStyle]}>

@@ -39,6 +39,17 @@ test('the winner’s sound waits until the wheel stops', async () => {
   expect(services.soundPlayer.playedSoundIds).toEqual(['fanfare']);
 });
 
+test('a press during a spin does not change its winner', async () => {
+  await renderApp({ path: '/tools/reward-picker' });
+  await pressButton('Spin');
+  jest.mocked(Math.random).mockReturnValue(0);
+
+  await pressButton('Spinning…');
+  await advanceTime(SPIN_TIMEOUT_MS);
+
+  expect(screen.getByRole('heading', { name: 'Free drawing' })).toBeOnTheScreen();
+});
+
 test('a list changed on another device discards the spin', async () => {
   const { server, teacher, classroom, changeServer } = await renderApp({ path: '/tools/game-picker' });
   const operation = {

@@ -13,6 +13,8 @@ import { WheelScene, type WheelWording } from './WheelScene';
 function WheelTool({ classroom, items, onEdit, ...wording }: ListToolProps & WheelWording): ReactNode {
   const { isFullScreen } = useToolRoute();
   const spin = useWheelSpin(items, wording.resultCaption);
+  // The button is never disabled, which would drop the keyboard's focus.
+  const spinLabel = spin.winnerIndex === undefined ? 'Spin' : 'Spin again';
 
   return (
     <ToolLayout
@@ -21,13 +23,7 @@ function WheelTool({ classroom, items, onEdit, ...wording }: ListToolProps & Whe
       actions={
         <ButtonRow>
           {!isFullScreen && <Button variant="tonal" label="Edit list" onPress={onEdit} />}
-          <Button
-            grow
-            icon="refresh"
-            label={spin.winnerIndex === undefined ? 'Spin' : 'Spin again'}
-            loading={spin.isSpinning}
-            onPress={spin.start}
-          />
+          <Button grow icon="refresh" label={spin.isSpinning ? 'Spinning…' : spinLabel} onPress={spin.startSpin} />
         </ButtonRow>
       }
     />

@@ -16,7 +16,8 @@ export interface WheelSpin {
   isSpinning: boolean;
   /** Set once the wheel has stopped. */
   winnerIndex: number | undefined;
-  start: () => void;
+  /** Does nothing while the wheel is spinning. */
+  startSpin: () => void;
 }
 
 export function useWheelSpin(items: string[], resultCaption: string): WheelSpin {
@@ -37,7 +38,8 @@ export function useWheelSpin(items: string[], resultCaption: string): WheelSpin 
     rotation,
     isSpinning: reveal.status === 'pending',
     winnerIndex: reveal.status === 'revealed' ? spin.winnerIndex : undefined,
-    start() {
+    startSpin() {
+      if (reveal.status === 'pending') return;
       const nextSpin = planSpin(spin.finalRotation, items.length, Math.random);
       setSpin(nextSpin);
       rotation.set(withTiming(nextSpin.finalRotation, { duration, easing: Easing.bezier(0.2, 0.1, 0.1, 1) }));
