@@ -17,6 +17,13 @@ export function getUnrevokedStudentIds(batch: AwardBatch): string[] {
   return batch.studentIds.filter((studentId) => !batch.revokedStudentIds.includes(studentId));
 }
 
+/** A batch stores no group. Returns the one that all the students of a group award are in now, if any. */
+export function findBatchGroup(classroom: Classroom, { scope, studentIds }: AwardBatch): Group | undefined {
+  const students = classroom.students.filter(({ id }) => studentIds.includes(id));
+  if (scope !== 'group' || students.length === 0) return undefined;
+  return classroom.groups.find(({ id }) => students.every(({ groupId }) => groupId === id));
+}
+
 /** "Oak table" for a group named "Oak"; "Table 1" and "Red team" are returned unchanged. */
 export function formatGroupName({ name }: Group): string {
   return /\b(table|group|team|row|house)s?\b/i.test(name) ? name : `${name} table`;

@@ -14,11 +14,11 @@ export const BOARD_SORT_OPTIONS = [
   { value: 'group', label: 'By group' },
 ] as const;
 
-export type BoardLayout = (typeof BOARD_LAYOUT_OPTIONS)[number]['value'];
+export type BoardLayoutName = (typeof BOARD_LAYOUT_OPTIONS)[number]['value'];
 
 /** How a class is printed or projected. */
 export interface BoardOptions {
-  layout: BoardLayout;
+  layout: BoardLayoutName;
   sort: StudentOrder;
 }
 

@@ -1,4 +1,5 @@
 import { formatGroupName } from './awards';
+import { getBehaviourName, getRewardName } from './entityNames';
 import { getLocalDay } from './localDay';
 import { buildPointsChart, type PointsChart } from './pointsChart';
 import { getBehaviourTotals, sumPoints, type BehaviourTotal } from './stats';
@@ -53,15 +54,14 @@ export function buildReportContent(source: ReportSource): ReportContent {
     points: sumPoints(report.byDay),
     behaviourTotals: getBehaviourTotals(classroom, report.byBehaviour),
     chart: buildPointsChart(period, report.byDay),
-    // The report can be newer than the snapshot, and so name a behaviour or reward that it lacks.
     latestAwards: report.latestAwards.map(({ behaviourId, points, awardedAt }) => ({
       localDate: getLocalDate(awardedAt),
-      name: classroom.behaviours.find(({ id }) => id === behaviourId)?.name ?? 'Points',
+      name: getBehaviourName(classroom, behaviourId),
       figure: `+${points}`,
     })),
     latestRedemptions: report.latestRedemptions.map(({ rewardId, cost, createdAt }) => ({
       localDate: getLocalDate(createdAt),
-      name: classroom.rewards.find(({ id }) => id === rewardId)?.name ?? 'Reward',
+      name: getRewardName(classroom, rewardId),
       figure: String(cost),
     })),
   };

@@ -49,3 +49,12 @@ test('the order by group follows the groups, with ungrouped students last', () =
 
   expect(getNicknames(sortStudents(students, 'group', groups))).toEqual(['Cy', 'Ben', 'Ana']);
 });
+
+test('the order by balance follows the points left to spend', () => {
+  const students = [
+    buildStudent({ nickname: 'Ana', earnedPoints: 3, spentPoints: 3 }),
+    buildStudent({ nickname: 'Ben', earnedPoints: 1 }),
+  ];
+
+  expect(getNicknames(sortStudents(students, 'balance'))).toEqual(['Ben', 'Ana']);
+});

@@ -1,15 +1,16 @@
 import type { LocalDay } from './localDay';
+import { getBalance } from './points';
 import { compareNames } from './text';
 import type { Classroom, Group, Student } from './types';
 
-export type StudentOrder = 'name' | 'points' | 'group';
+export type StudentOrder = 'name' | 'points' | 'balance' | 'group';
 
 function compareByNickname(first: Student, second: Student): number {
   return compareNames(first.nickname, second.nickname) || first.sortOrder - second.sortOrder;
 }
 
 /**
- * Returns a sorted copy of `students`. `points` orders by earned points, highest first; `group`
+ * Returns a sorted copy of `students`. `points` (earned) and `balance` put the highest first; `group`
  * follows the order of `groups`, with ungrouped students last. Ties are alphabetical.
  */
 export function sortStudents(
@@ -23,6 +24,8 @@ export function sortStudents(
         return 0;
       case 'points':
         return -student.earnedPoints;
+      case 'balance':
+        return -getBalance(student);
       case 'group': {
         const groupIndex = groups.findIndex((group) => group.id === student.groupId);
         return groupIndex === -1 ? groups.length : groupIndex;
@@ -40,6 +43,10 @@ export function getActiveStudents(classroom: Classroom): Student[] {
     classroom.students.filter((student) => !student.archived),
     'name',
   );
+}
+
+export function hasActiveStudents(classroom: Classroom): boolean {
+  return classroom.students.some((student) => !student.archived);
 }
 
 export function getAbsentStudentIds(classroom: Classroom, localDate: string): Set<string> {

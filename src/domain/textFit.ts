@@ -6,6 +6,9 @@ import type { Size } from './geometry';
 /** The line height of fitted text, as a multiple of its font size. */
 export const FITTED_LINE_HEIGHT = 1.1;
 
+/** The width of every digit of the numeral font, as a multiple of the font size. */
+export const DIGIT_WIDTH = 0.6;
+
 /** Upper bounds for the app's bold font, as multiples of the font size. The first matching pattern applies. */
 const CHARACTER_WIDTHS: [RegExp, number][] = [
   [/^[ijl'’.,! ]/, 0.33],
@@ -20,8 +23,9 @@ const CHARACTER_WIDTHS: [RegExp, number][] = [
 ];
 /** CJK, emoji and Indic clusters. */
 const WIDE_CHARACTER_WIDTH = 1.3;
-/** A single word that would shrink below this fraction of its size is hyphenated. */
+/** A single word is hyphenated if it would shrink below this fraction of its size, or below a legible size. */
 const MIN_UNHYPHENATED_SCALE = 0.55;
+const MIN_LEGIBLE_FONT_SIZE = 10;
 
 export interface FittedText {
   lines: string[];
@@ -63,8 +67,7 @@ export function fitText(text: string, box: Size, maxFontSize: number): FittedTex
   });
   const singleLine = fitLines([text]);
   const lineBreaks = getLineBreaks(text);
-  if (lineBreaks.length === 0 && singleLine.fontSize < maxFontSize * MIN_UNHYPHENATED_SCALE) {
-    lineBreaks.push(hyphenateInHalf(text));
-  }
+  const minFontSize = Math.max(maxFontSize * MIN_UNHYPHENATED_SCALE, Math.min(maxFontSize, MIN_LEGIBLE_FONT_SIZE));
+  if (lineBreaks.length === 0 && singleLine.fontSize < minFontSize) lineBreaks.push(hyphenateInHalf(text));
   return maxBy([singleLine, ...lineBreaks.map(fitLines)], ({ fontSize }) => fontSize) ?? singleLine;
 }

@@ -1,4 +1,5 @@
-import { formatGroupName, getUnrevokedStudentIds } from '../awards';
+import { findBatchGroup, formatGroupName, getUnrevokedStudentIds } from '../awards';
+import { getBehaviourName } from '../entityNames';
 import { getActiveStudents } from '../students';
 import type { AwardBatch, Classroom, Student } from '../types';
 
@@ -22,10 +23,10 @@ export function findFreshBatchIds(previousBatches: AwardBatch[], batches: AwardB
     .reverse();
 }
 
-function formatHeadline(classroom: Classroom, { scope }: AwardBatch, students: Student[]): string {
-  if (scope === 'class') return 'Well done, everyone!';
-  const group = classroom.groups.find(({ id }) => students.every(({ groupId }) => groupId === id));
-  if (scope === 'group' && group) return `Well done, ${formatGroupName(group)}!`;
+function formatHeadline(classroom: Classroom, batch: AwardBatch, students: Student[]): string {
+  if (batch.scope === 'class') return 'Well done, everyone!';
+  const group = findBatchGroup(classroom, batch);
+  if (group) return `Well done, ${formatGroupName(group)}!`;
   if (students.length > 2) return `Well done, all ${students.length} of you!`;
   return `Well done, ${students.map(({ nickname }) => nickname).join(' and ')}!`;
 }
@@ -41,7 +42,7 @@ export function buildCelebration(classroom: Classroom, batchId: string): Celebra
   return {
     batchId,
     headline: formatHeadline(classroom, batch, students),
-    behaviourName: classroom.behaviours.find(({ id }) => id === batch.behaviourId)?.name ?? '',
+    behaviourName: getBehaviourName(classroom, batch.behaviourId),
     points: batch.points,
     students,
   };

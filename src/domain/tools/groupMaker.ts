@@ -11,7 +11,7 @@ export interface Grouping {
 }
 
 /** By size, no group exceeds `value`, unless that would leave a student alone: an odd class in pairs has one three. */
-export function getGroupCount(studentCount: number, { mode, value }: Grouping): number {
+function getGroupCount(studentCount: number, { mode, value }: Grouping): number {
   if (mode === 'count') return Math.min(value, studentCount);
   return clamp(Math.ceil(studentCount / value), 1, Math.max(Math.floor(studentCount / 2), 1));
 }

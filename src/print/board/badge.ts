@@ -1,7 +1,8 @@
+import { DIGIT_WIDTH } from '@/domain/textFit';
+
 import { html, type Html } from '../html';
 
-/** In em: a digit of the numeral font, and the padding on both sides. */
-const DIGIT_WIDTH = 0.6;
+/** In em, for both sides. */
 const PADDING_WIDTH = 0.8;
 
 export function getBadgeWidth(points: number, fontSize: number): number {

@@ -4,7 +4,7 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { getActiveStudents } from '@/domain/students';
+import { hasActiveStudents } from '@/domain/students';
 import type { ClassroomScreenProps } from '@/navigation/routes';
 
 import { BoardPrintForm } from './BoardPrintForm';
@@ -13,7 +13,7 @@ export function BoardPrintScreen({ classroom, navigation }: ClassroomScreenProps
   const classId = classroom.id;
   const header = <ScreenHeader title="Board print" subtitle={classroom.name} />;
 
-  if (getActiveStudents(classroom).length === 0) {
+  if (!hasActiveStudents(classroom)) {
     return (
       <Screen header={header}>
         <EmptyState

@@ -7,14 +7,14 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Grid } from '@/components/common/Grid';
 import { useDesignTokens } from '@/context/AppearanceContext';
-import { BOARD_LAYOUT_OPTIONS, type BoardLayout } from '@/domain/boardLayout';
+import { BOARD_LAYOUT_OPTIONS, type BoardLayoutName } from '@/domain/boardLayout';
 import { spacing } from '@/theme/spacing';
 
 /** Above this text scale, "Leaderboard" no longer fits a third of a phone. */
 const MAX_ROW_TEXT_SCALE = 1.1;
 
 /** The rectangles of each layout's 45 by 33 pictogram. */
-const PICTOGRAMS: Record<BoardLayout, RectProps[]> = {
+const PICTOGRAMS: Record<BoardLayoutName, RectProps[]> = {
   grid: range(12).map((index) => ({ x: (index % 4) * 12, y: Math.floor(index / 4) * 12, width: 9, height: 9 })),
   leaderboard: range(3).flatMap((index) => [
     { x: 0, y: index * 12, width: 9, height: 9 },
@@ -27,8 +27,8 @@ const PICTOGRAMS: Record<BoardLayout, RectProps[]> = {
 };
 
 interface LayoutPickerProps {
-  layout: BoardLayout;
-  onChange: (layout: BoardLayout) => void;
+  layout: BoardLayoutName;
+  onChange: (layout: BoardLayoutName) => void;
 }
 
 export function LayoutPicker({ layout, onChange }: LayoutPickerProps): ReactNode {

@@ -8,6 +8,7 @@ import { Confetti } from '@/components/effects/Confetti';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import type { Size } from '@/domain/geometry';
 import { computeFrameLayout } from '@/domain/present/frameLayout';
+import { hasActiveStudents } from '@/domain/students';
 import { useFullScreen } from '@/hooks/useFullScreen';
 import { useKeepScreenAwake } from '@/hooks/useKeepScreenAwake';
 import type { ClassroomScreenProps } from '@/navigation/routes';
@@ -53,7 +54,7 @@ export function PresentScreen({ classroom, route, navigation }: ClassroomScreenP
       ]}
     >
       <Treeline width={width} height={frame.footerHeight + insets.bottom} />
-      {classroom.students.every((student) => student.archived) ? (
+      {!hasActiveStudents(classroom) ? (
         <View style={{ height: frame.headerHeight + frame.boardSize.height }}>
           <EmptyState
             compact={frame.scale < 0.75}

@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { useDesignTokens } from '@/context/AppearanceContext';
+import { DIGIT_WIDTH } from '@/domain/textFit';
 import { radius } from '@/theme/radius';
 
 const FONT_SIZE_RATIO = 0.64;
-/** As a multiple of the font size. */
-const DIGIT_WIDTH = 0.6;
 
 export function getBadgeWidth(label: string | number, height: number): number {
   return height * (0.6 + Math.max(String(label).length, 1.2) * DIGIT_WIDTH * FONT_SIZE_RATIO);

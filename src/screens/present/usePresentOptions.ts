@@ -15,7 +15,7 @@ export interface PresentOptions extends BoardOptions {
  */
 export function usePresentOptions({ route, navigation }: ScreenProps<'Present'>): PresentOptions {
   const { layout, sort } = parseBoardOptions(route.params);
-  const [storedTotalsMode, storeTotalsMode] = useStoredValue<TotalsMode>('presentTotalsMode', 'earned');
+  const [storedTotalsMode, storeTotalsMode] = useStoredValue<TotalsMode>('present.totalsMode.v1', 'earned');
   const isRanked = layout === 'leaderboard' || sort === 'points';
 
   return {

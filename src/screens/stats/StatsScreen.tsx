@@ -6,8 +6,9 @@ import { ListGroup } from '@/components/common/ListGroup';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ExportRow } from '@/components/reports/ExportRow';
+import { NOT_YET_AWARDED_FILTER_ID } from '@/domain/boardFilter';
 import type { StatsRange } from '@/domain/statsRange';
-import { getActiveStudents } from '@/domain/students';
+import { hasActiveStudents } from '@/domain/students';
 import { useStats } from '@/hooks/useStats';
 import type { ClassroomScreenProps } from '@/navigation/routes';
 
@@ -24,7 +25,7 @@ export function StatsScreen({ classroom, navigation }: ClassroomScreenProps<'Sta
   const classId = classroom.id;
   const header = <ScreenHeader title="Stats" subtitle={classroom.name} />;
 
-  if (getActiveStudents(classroom).length === 0) {
+  if (!hasActiveStudents(classroom)) {
     return (
       <Screen header={header}>
         <EmptyState
@@ -54,7 +55,7 @@ export function StatsScreen({ classroom, navigation }: ClassroomScreenProps<'Sta
       )}
       <NotYetTodayCard
         classroom={classroom}
-        onPress={() => navigation.popTo('Board', { classId, filter: 'not-yet-today' })}
+        onPress={() => navigation.popTo('Board', { classId, filter: NOT_YET_AWARDED_FILTER_ID })}
       />
       <ListGroup>
         <PrintAllReportsRow classroom={classroom} range={range} />

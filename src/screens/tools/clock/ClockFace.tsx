@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import type { Size } from '@/domain/geometry';
+import { DIGIT_WIDTH } from '@/domain/textFit';
 import { SILHOUETTE_FOREST } from '@/theme/sceneColors';
 
 import { Forest } from '../shared/Forest';
@@ -11,8 +12,7 @@ import { ProgressTrack } from './ProgressTrack';
 
 /** A stage wider than this shows a straight track, which leaves more room for the digits than a ring. */
 const MAX_RING_ASPECT_RATIO = 1.55;
-/** Widths in the numeral font, as multiples of the font size. Its digits are all equally wide. */
-const DIGIT_WIDTH = 0.6;
+/** As a multiple of the font size. */
 const SEPARATOR_WIDTH = 0.3;
 
 interface ClockFaceProps extends PropsWithChildren {

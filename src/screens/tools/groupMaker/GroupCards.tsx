@@ -9,7 +9,12 @@ import { Touchable } from '@/components/common/Touchable';
 import { KeyframeView } from '@/components/effects/KeyframeView';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import type { Size } from '@/domain/geometry';
-import { computeGroupLayout, GROUP_CARD_GAP, GROUP_CARD_PADDING, GROUP_PROPORTIONS } from '@/domain/tools/groupLayout';
+import {
+  computeGroupCardLayout,
+  GROUP_CARD_GAP,
+  GROUP_CARD_PADDING,
+  GROUP_PROPORTIONS,
+} from '@/domain/tools/groupCardLayout';
 import { getGroupColour } from '@/domain/tools/tableGroups';
 import type { Student } from '@/domain/types';
 import { radius } from '@/theme/radius';
@@ -79,7 +84,7 @@ interface GroupCardsProps extends Pick<GroupCardProps, 'onAward'> {
 
 export function GroupCards({ size, groups, onAward }: GroupCardsProps): ReactNode {
   const maxGroupSize = Math.max(...groups.map((members) => members.length));
-  const { columnCount, cellWidth } = computeGroupLayout(size, groups.length, maxGroupSize);
+  const { columnCount, cellWidth } = computeGroupCardLayout(size, groups.length, maxGroupSize);
 
   return (
     <ScrollView contentContainerStyle={styles.content}>

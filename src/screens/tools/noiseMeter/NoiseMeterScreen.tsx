@@ -23,7 +23,7 @@ function NoiseMeter(): ReactNode {
   const recentLevels = monitor?.recentLevels ?? [];
   const zone = monitor?.zone ?? 'off';
 
-  function calibrate(): void {
+  function calibrateToRoom(): void {
     const calibratedThreshold = calibrateThreshold(recentLevels);
     setThreshold(calibratedThreshold);
     showToast(`Fox now wakes at ${calibratedThreshold} dB, a little above this room`);
@@ -41,7 +41,12 @@ function NoiseMeter(): ReactNode {
       actions={
         <ButtonRow>
           {!isFullScreen && (
-            <Button variant="outline" label="Calibrate" disabled={recentLevels.length === 0} onPress={calibrate} />
+            <Button
+              variant="outline"
+              label="Calibrate"
+              disabled={recentLevels.length === 0}
+              onPress={calibrateToRoom}
+            />
           )}
           <Button
             grow

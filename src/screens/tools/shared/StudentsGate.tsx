@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
-import { getActiveStudents, getPresentStudents } from '@/domain/students';
+import { getPresentStudents, hasActiveStudents } from '@/domain/students';
 import type { Classroom, Student } from '@/domain/types';
 import { useToday } from '@/hooks/useToday';
 
@@ -20,7 +20,7 @@ function NoStudentsMessage({ classroom }: { classroom: Classroom }): ReactNode {
   const navigation = useNavigation();
   const params = { classId: classroom.id };
 
-  if (getActiveStudents(classroom).length === 0) {
+  if (!hasActiveStudents(classroom)) {
     return (
       <ToolMessage
         subtitle={classroom.name}

@@ -22,18 +22,18 @@ function watchDeadline(deadline: number, onDeadline: () => void): () => void {
   const timeout = setTimeout(checkDeadline, deadline - Date.now() + 1);
   const interval = setInterval(checkDeadline, millisecondsInSecond);
 
-  function cancel(): void {
+  function clearTimers(): void {
     clearTimeout(timeout);
     clearInterval(interval);
   }
 
   function checkDeadline(): void {
     if (Date.now() < deadline) return;
-    cancel();
+    clearTimers();
     onDeadline();
   }
 
-  return cancel;
+  return clearTimers;
 }
 
 /** Finishes the timer at its deadline with one sound: the app's own, or the notification's in the background. */
@@ -44,7 +44,7 @@ export function useTimerAlarm(): void {
   const sound = getSoundChoice(useTeacher().soundPrefs, 'timeUp');
   const deadline = timer.status === 'running' ? timer.deadline : null;
 
-  const finish = useEffectEvent((isAudible: boolean) => {
+  const raiseAlarm = useEffectEvent((isAudible: boolean) => {
     setTimer(finishTimer(timer));
     announceMessage('Time’s up');
     if (isAudible) playSound('timeUp');
@@ -53,7 +53,7 @@ export function useTimerAlarm(): void {
   useEffect(() => {
     if (deadline === null) return;
     // A deadline that passed while the app was closed had its notification from the previous launch.
-    if (deadline <= Date.now()) return watchDeadline(deadline, () => finish(false));
+    if (deadline <= Date.now()) return watchDeadline(deadline, () => raiseAlarm(false));
 
     let hasNotification = false;
     notifications.scheduleTimeUp(deadline, sound).then((isScheduled) => (hasNotification = isScheduled), console.warn);
@@ -61,7 +61,7 @@ export function useTimerAlarm(): void {
     const cancelWatch = watchDeadline(deadline, () => {
       const delayMs = Date.now() - deadline;
       const wasInBackground = AppState.currentState === 'background' || delayMs > MAX_FOREGROUND_DELAY_MS;
-      finish(!(hasNotification && wasInBackground) && delayMs <= MAX_SOUND_DELAY_MS);
+      raiseAlarm(!(hasNotification && wasInBackground) && delayMs <= MAX_SOUND_DELAY_MS);
     });
 
     return () => {

@@ -10,7 +10,7 @@ export const GROUP_PROPORTIONS = { numberWidth: 0.62, avatarSize: 0.82, nameHeig
 const MIN_CELL_WIDTH = 54;
 const MAX_CELL_WIDTH = 190;
 
-export interface GroupLayout {
+export interface GroupCardLayout {
   columnCount: number;
   cellWidth: number;
 }
@@ -21,7 +21,7 @@ function getInnerLength(totalLength: number, cardCount: number): number {
 }
 
 /** Returns the largest layout that shows every group inside `area`, or a scrolling one where that is too small to read. */
-export function computeGroupLayout(area: Size, groupCount: number, maxGroupSize: number): GroupLayout {
+export function computeGroupCardLayout(area: Size, groupCount: number, maxGroupSize: number): GroupCardLayout {
   const { numberWidth, avatarSize, nameHeight } = GROUP_PROPORTIONS;
   const candidates = range(1, groupCount + 1).flatMap((columnCount) =>
     range(1, maxGroupSize + 1).map((cellsPerRow) => {
