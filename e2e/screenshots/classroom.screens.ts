@@ -25,7 +25,7 @@ test('adding students', async ({ page, teacher, captureScreen }) => {
   await captureScreen('add-students-empty', ['phone']);
 
   await classList.fill('Ana Ribeiro\nBen Clarke\nSam Patel\nSam Wright\nMary Jane Nair');
-  await captureScreen('add-students');
+  await captureScreen('add-students', ['phone', 'dark', 'small', 'landscape', 'tablet', 'desktop']);
 
   await page.getByRole('button', { name: 'Rename Sam, There’s another Sam' }).click();
   await captureScreen('add-students-rename', ['phone']);
@@ -33,6 +33,15 @@ test('adding students', async ({ page, teacher, captureScreen }) => {
 
   await classList.fill('Class 4B\t\nAdeyemi\tFolake\nHale\tWren\nAziz\tTariq');
   await captureScreen('add-students-columns', ['phone']);
+
+  await classList.fill('Adeyemi Folake\nHale Wren\nAziz Tariq\nKoski Aino');
+  await captureScreen('add-students-name-order', ['phone', 'dark', 'small']);
+
+  await classList.fill('Ana Ben Cleo Dev Elsie Finn');
+  await captureScreen('add-students-spaces', ['phone']);
+
+  await classList.fill('Class 4B\nMrs Lane\nRuiz A\nOkafor B');
+  await captureScreen('add-students-warnings', ['phone']);
 
   await classList.fill('SIS ID,Username\n13001,aruiz\n13002,bokafor');
   await captureScreen('add-students-no-names', ['phone']);
@@ -133,4 +142,30 @@ test('rewards', async ({ page, teacher, demo, captureScreen }) => {
   await captureScreen('redeem-for-student', ['phone']);
   await page.getByRole('button', { name: `Redeem for ${topStudent.nickname}` }).click();
   await captureScreen('rewards-for-student', ['phone', 'small']);
+});
+
+test('a full class, offline and in landscape', async ({ page, context, teacher, captureScreen }) => {
+  const nicknames = Array.from({ length: 60 }, (_value, index) => `Alexandria-Joseph ${index + 10}`);
+  const rewards = [{ name: LONG_NAME, cost: 999, icon: 'star' }];
+  const { id } = await createClassroom(teacher, { name: LONG_NAME, nicknames, groupNames: ['Oak'], rewards });
+  await openSignedIn(page, teacher, `/classes/${id}/students`);
+  await expect(page.getByRole('heading', { name: '60 students' })).toBeVisible();
+  await context.setOffline(true);
+  await expect(page.getByText('Offline – will sync').last()).toBeVisible();
+  await captureScreen('students-full-offline', ['small', 'landscape']);
+
+  await page.getByRole('button', { name: 'Add students' }).click();
+  await captureScreen('students-limit', ['small', 'landscape']);
+  await page.getByRole('button', { name: 'OK' }).click();
+
+  await page.getByRole('button', { name: 'Groups' }).click();
+  await captureScreen('groups-full-offline', ['small', 'landscape']);
+  await page.getByRole('button', { name: /^Oak,/ }).click();
+  await captureScreen('group-form-full', ['small', 'landscape']);
+
+  await context.setOffline(false);
+  await page.goto(`/classes/${id}/rewards`);
+  await page.getByRole('button', { name: /^Redeem Year 4/ }).click();
+  await page.getByRole('checkbox').first().click();
+  await captureScreen('redeem-full', ['small', 'landscape']);
 });

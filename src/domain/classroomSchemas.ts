@@ -12,7 +12,7 @@ import {
   MIN_REWARD_COST,
 } from '@/constants/limits';
 
-import { includesName } from './names';
+import { getNameKey } from './names';
 import type { Behaviour, Group, GroupColour, Reward } from './types';
 import { buildTextSchema, buildWholeNumberSchema } from './validation';
 
@@ -29,17 +29,22 @@ export const GOAL_SCHEMA = object({
   targetPoints: buildWholeNumberSchema({ min: MIN_GOAL_TARGET_POINTS, max: MAX_GOAL_TARGET_POINTS }),
 });
 
-function buildUniqueNameSchema(noun: string, maxLength: number, siblings: readonly Named[]): StringSchema<string> {
-  const takenNames = siblings.map((sibling) => sibling.name);
-  return buildTextSchema({ maxLength, requiredMessage: `Give the ${noun} a name` }).test({
-    message: `This class already has a ${noun} with that name`,
-    skipAbsent: true,
-    test: (name) => !includesName(takenNames, name),
-  });
-}
-
 interface Named {
   name: string;
+  archived?: boolean;
+}
+
+/** Archived `siblings` keep their names, so that restoring one never gives a duplicate. */
+function buildUniqueNameSchema(noun: string, maxLength: number, siblings: readonly Named[]): StringSchema<string> {
+  return buildTextSchema({ maxLength, requiredMessage: `Give the ${noun} a name` }).test((name, context) => {
+    const match = siblings.find((sibling) => getNameKey(sibling.name) === getNameKey(name ?? ''));
+    if (!match) return true;
+    return context.createError({
+      message: match.archived
+        ? `An archived ${noun} has that name. Restore it, or choose another name.`
+        : `This class already has a ${noun} with that name`,
+    });
+  });
 }
 
 export function buildBehaviourSchema(

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 
 import { ROSTER_LISTS } from '../../test/fixtures/rosterLists';
 import ROSTER_SAMPLES from '../../test/fixtures/rosterSamples.json';
-import { parseRoster } from './roster';
+import { findUnansweredQuestion, parseRoster } from './roster';
 import { cleanText } from './text';
 
 test.each(ROSTER_SAMPLES)('reads $name', ({ text, expectedNicknames }) => {
@@ -26,8 +26,43 @@ test('the lines that gave no student are reported', () => {
   expect(parseRoster('Class 4B\nAna\nMrs Lane').skippedLines).toEqual(['Class 4B', 'Mrs Lane']);
 });
 
-test('two columns of uncommon names are ambiguous', () => {
-  expect(parseRoster('Adeyemi\tFolake\nHale\tWren').isColumnAmbiguous).toBe(true);
+test.each([
+  ['two columns of uncommon names', 'Adeyemi\tFolake\nHale\tWren', 'column'],
+  ['three students on each line', 'Ana, Ben, Cleo\nDev, Elsie, Finn\nGrace, Hugo, Isla', 'column'],
+  ['students beside their parents', 'Wren Hale\tTom Hale\nIdris Bell\tEmma Bell', 'column'],
+  ['three words on the only line', 'Ana Ben Cleo', 'wordGrouping'],
+  ['two full names on one of the lines', 'Ana Ruiz Ben Okafor\nCleo Marsh', 'wordGrouping'],
+  ['uncommon full names', 'Adeyemi Folake\nKowalczyk Zbigniew', 'nameOrder'],
+  ['uncommon full names under a header', 'Student,Year\nAziz Tariq,4\nHale Wren,4', 'nameOrder'],
+])('the teacher is asked about %s', (_name, text, expectedQuestion) => {
+  expect(findUnansweredQuestion(parseRoster(text))).toBe(expectedQuestion);
+});
+
+test.each([
+  ['first names', 'Tariq\nWren\nWei Ming'],
+  ['one full name', 'Tariq Aziz'],
+  ['one surname with particles', 'Cleo van der Berg'],
+  ['common full names', 'Ana Ruiz\nBen Okafor\nWren Hale'],
+  ['surnames before commas', 'Ruiz, Ana\nOkafor, Ben'],
+  ['a first-name column', 'Surname,Forename\nAziz,Tariq\nHale,Wren'],
+])('the teacher is not asked about %s', (_name, text) => {
+  expect(findUnansweredQuestion(parseRoster(text))).toBeUndefined();
+});
+
+test.each([
+  ['wholeCell', ['Tariq']],
+  ['singleWords', ['Tariq', 'Wren', 'Idris', 'Aino']],
+  ['wordPairs', ['Tariq', 'Idris']],
+])('the word grouping %s decides where a name ends', (wordGrouping, expectedNicknames) => {
+  expect(parseRoster('Tariq Wren Idris Aino', { wordGrouping }).nicknames).toEqual(expectedNicknames);
+});
+
+test.each(['aruiz\nbokafor', 'Ruiz A\nOkafor B', 'Ruiz (Ana)\nOkafor (Ben)'])('%j is unconfirmed', (text) => {
+  expect(parseRoster(text).isUnconfirmed).toBe(true);
+});
+
+test('a list with a common first name is confirmed', () => {
+  expect(parseRoster('Wren\nAna').isUnconfirmed).toBe(false);
 });
 
 test('the chosen column replaces the inferred one', () => {
@@ -39,11 +74,14 @@ test('a chosen column that the text no longer has is ignored', () => {
 });
 
 test('with surnames first, no word of a double surname is taken', () => {
-  expect(parseRoster('García López Itzel\nHale Wren', { isSurnameFirst: true }).nicknames).toEqual(['Itzel', 'Wren']);
+  expect(parseRoster('García López Itzel\nHale Wren', { nameOrder: 'surnameFirst' }).nicknames).toEqual([
+    'Itzel',
+    'Wren',
+  ]);
 });
 
 test('the name order is no question for a list of first names', () => {
-  expect(parseRoster('Ana\nSam P').dependsOnNameOrder).toBe(false);
+  expect(parseRoster('Ana\nSam P').questions.nameOrder).toBeUndefined();
 });
 
 describe('properties', () => {

@@ -1,14 +1,23 @@
-import { findNameColumns, inferColumn, type ColumnChoice } from './rosterParsing/columns';
-import { classifyHeader } from './rosterParsing/headers';
-import { hasHonorific } from './rosterParsing/nameText';
-import { inferSurnameFirst, readFirstName, readFullName, type PersonName } from './rosterParsing/personName';
-import { createRowReader } from './rosterParsing/rowCells';
+import { findNameColumns, type ColumnChoice, type NameColumn } from './rosterParsing/columns';
+import { classifyHeader, type ColumnKind } from './rosterParsing/headers';
+import { hasHonorific, isCommonFirstName } from './rosterParsing/nameText';
+import type { NameOrder, PersonName } from './rosterParsing/personName';
+import {
+  readName,
+  resolveColumn,
+  resolveNameOrder,
+  resolveWordGrouping,
+  type RosterQuestion,
+} from './rosterParsing/questions';
+import { createRowReader, type NameCell } from './rosterParsing/rowCells';
 import { readTable, type Table } from './rosterParsing/table';
+import type { WordGrouping } from './rosterParsing/wordGrouping';
 
 /** The teacher's answers about an ambiguous list. Whatever is left out is inferred. */
 export interface RosterOptions {
   column?: ColumnChoice;
-  isSurnameFirst?: boolean;
+  wordGrouping?: WordGrouping;
+  nameOrder?: NameOrder;
 }
 
 export interface Roster {
@@ -17,18 +26,20 @@ export interface Roster {
   names: PersonName[];
   /** The lines that gave no student: titles, totals, staff and rows without a name. */
   skippedLines: string[];
-  /** The columns that may hold first names. Empty for a plain list such as "Ana, Ben, Cleo". */
-  columns: { index: number; label: string }[];
-  column?: ColumnChoice;
-  /** Whether another of `columns` is about as likely as `column`. */
-  isColumnAmbiguous: boolean;
-  isSurnameFirst: boolean;
-  /** Whether `isSurnameFirst` changes any nickname. */
-  dependsOnNameOrder: boolean;
+  /** Only the questions whose answer changes `nicknames`. */
+  questions: { [Key in keyof RosterOptions]: RosterQuestion<NonNullable<RosterOptions[Key]>> };
+  /** No header, answer or common name shows that `nicknames` are first names, rather than surnames or usernames. */
+  isUnconfirmed: boolean;
   /** Why text that is not blank gave no students, in the teacher's words. */
   error?: string;
 }
 
+const QUESTION_KEYS = ['column', 'wordGrouping', 'nameOrder'] as const;
+const HEADER_NAME_ORDERS: Partial<Record<ColumnKind, NameOrder>> = {
+  firstName: 'firstNameFirst',
+  preferredName: 'firstNameFirst',
+  surnameFirstName: 'surnameFirst',
+};
 const NO_NAMES_ERROR = 'No first names found. Paste a list with a name column, or type one name on each line.';
 
 /** A lone header above a single column, such as "Surname" or "Username", says what the column holds. */
@@ -44,6 +55,22 @@ function formatRow(row: string[]): string {
   return row.filter(Boolean).join(', ');
 }
 
+function readStudentCells(
+  table: Table,
+  columns: NameColumn[],
+  column: ColumnChoice | undefined,
+): { cells: NameCell[]; skippedRows: string[][] } {
+  const cellsByRow = column === undefined ? [] : table.rows.map(createRowReader(table, columns, column));
+  // "Mrs Lane" among plain names is the teacher; where everyone has a title, the students do.
+  const allCells = cellsByRow.flat();
+  const hasTitledStudents = allCells.length > 1 && allCells.every(({ text }) => hasHonorific(text));
+  const isStudent = ({ text }: NameCell): boolean => hasTitledStudents || !hasHonorific(text);
+  return {
+    cells: allCells.filter(isStudent),
+    skippedRows: table.rows.filter((_row, index) => !cellsByRow[index]?.some(isStudent)),
+  };
+}
+
 /**
  * Finds the students' first names in a typed or pasted class list: lines, a sentence, spreadsheet
  * cells or a CSV export. `nicknames` holds no surname, email address or id that the list marks as one.
@@ -51,40 +78,29 @@ function formatRow(row: string[]): string {
 export function parseRoster(text: string, options: RosterOptions = {}): Roster {
   const table = promoteSingleHeader(readTable(text));
   const columns = findNameColumns(table);
-  const inference = inferColumn(columns, table);
-  const isPlainList = inference.column === 'all' && !inference.isAmbiguous;
-  const isChoiceValid =
-    !isPlainList &&
-    (options.column === 'all' ? columns.length > 1 : columns.some(({ index }) => index === options.column));
-  const column = isChoiceValid ? options.column : inference.column;
-
-  const readRow = column === undefined ? () => [] : createRowReader(table, columns, column);
-  const rows = table.rows.map((row) => ({ row, cells: readRow(row) }));
-  // "Mrs Lane" among plain names is the teacher; where everyone has a title, the students do.
-  const allCells = rows.flatMap(({ cells }) => cells);
-  const hasTitledStudents = allCells.length > 1 && allCells.every((cell) => hasHonorific(cell.text));
-  const studentCells = new Set(allCells.filter((cell) => hasTitledStudents || !hasHonorific(cell.text)));
-  const skippedRows = rows.filter(({ cells }) => !cells.some((cell) => studentCells.has(cell))).map(({ row }) => row);
-
-  const readNames = (isSurnameFirst: boolean): PersonName[] =>
-    [...studentCells].map(({ text: name, surname }) =>
-      surname ? readFirstName(name, surname) : readFullName(name, isSurnameFirst),
-    );
-  const isSurnameFirst =
-    options.isSurnameFirst ??
-    (columns.some(({ index, kind }) => index === column && kind === 'surnameFirstName') ||
-      inferSurnameFirst([...studentCells].map((cell) => cell.text)));
-  const names = readNames(isSurnameFirst);
+  const { column, question: columnQuestion } = resolveColumn(table, columns, options.column);
+  const { cells, skippedRows } = readStudentCells(table, columns, column);
+  const kind = columns.find(({ index }) => index === column)?.kind;
+  const grouping = kind ? { cells, question: undefined } : resolveWordGrouping(cells, options.wordGrouping);
+  const headerOrder = kind && HEADER_NAME_ORDERS[kind];
+  const { order, question: orderQuestion } = resolveNameOrder(grouping.cells, options.nameOrder ?? headerOrder);
+  const names = grouping.cells.map((cell) => readName(cell, order ?? 'firstNameFirst'));
+  const nicknames = names.map(({ nickname }) => nickname);
+  const isConfirmed =
+    Boolean(headerOrder ?? columnQuestion ?? orderQuestion) ||
+    nicknames.some((nickname) => isCommonFirstName(nickname.split(' ')[0]));
 
   return {
-    nicknames: names.map(({ nickname }) => nickname),
+    nicknames,
     names,
     skippedLines: [...table.titleRows, ...skippedRows].map(formatRow),
-    columns: isPlainList ? [] : columns.map(({ index, label }) => ({ index, label })),
-    column,
-    isColumnAmbiguous: inference.isAmbiguous && !isChoiceValid,
-    isSurnameFirst,
-    dependsOnNameOrder: readNames(!isSurnameFirst).some(({ nickname }, index) => nickname !== names[index]?.nickname),
+    questions: { column: columnQuestion, wordGrouping: grouping.question, nameOrder: orderQuestion },
+    isUnconfirmed: names.length > 1 && !isConfirmed,
     error: names.length === 0 && text.trim() !== '' ? NO_NAMES_ERROR : undefined,
   };
+}
+
+/** Returns the first question that the teacher must answer. Its answer may change the later ones. */
+export function findUnansweredQuestion({ questions }: Roster): keyof RosterOptions | undefined {
+  return QUESTION_KEYS.find((key) => questions[key] && questions[key].answer === undefined);
 }

@@ -27,8 +27,17 @@ test('a list of full names offers no surname as a double name', () => {
   expect(buildDrafts('Ana Ruiz\nBen Okafor').map(({ issue }) => issue)).toEqual([undefined, undefined]);
 });
 
-test('a name that cannot be split from its surname is marked', () => {
-  expect(buildDrafts('王小明')[0].issue).toEqual({ type: 'unsplitName' });
+test.each([
+  ['王小明', 'unsplitName'],
+  ['AnaRuiz', 'unsplitName'],
+  ['A Ruiz', 'initialOnly'],
+  ['JosÃ© Ruiz', 'misencoded'],
+])('%s is marked as %s', (text, type) => {
+  expect(buildDrafts(text)[0].issue).toEqual({ type });
+});
+
+test('a line that is much longer than the others is marked as several students', () => {
+  expect(buildDrafts('Ana Ruiz\nBen Okafor\nWren Hale, Dev Patel')[2].issue).toEqual({ type: 'severalStudents' });
 });
 
 test('a nickname over the limit is invalid rather than cut', () => {

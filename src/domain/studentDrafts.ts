@@ -1,9 +1,9 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact, median, uniq } from 'es-toolkit';
 
 import { pickAvatarId } from './avatars';
 import { NICKNAME_RULES } from './classroomSchemas';
 import { getNameKey } from './names';
-import { isCommonFirstName } from './rosterParsing/nameText';
+import { isCommonFirstName, isParticle } from './rosterParsing/nameText';
 import type { PersonName } from './rosterParsing/personName';
 import type { Student } from './types';
 import { getTextError } from './validation';
@@ -16,7 +16,10 @@ export type DraftIssue =
   | { type: 'invalid'; message: string }
   | { type: 'duplicate'; isInClassroom: boolean }
   | { type: 'doubleName'; fullNickname: string }
-  | { type: 'unsplitName' };
+  | { type: 'unsplitName' }
+  | { type: 'severalStudents' }
+  | { type: 'initialOnly' }
+  | { type: 'misencoded' };
 
 /** A student in the preview of a pasted list. */
 export interface StudentDraft {
@@ -31,22 +34,38 @@ export interface StudentDraft {
 
 /** Chinese and Korean full names are written without a space. */
 const UNSPLIT_NAME = /^[\p{sc=Han}\p{sc=Hangul}]{3,}$/u;
+/** Captures the "Ana" of "AnaRuiz". */
+const JOINED_NAME = /^(\p{Lu}\p{Ll}+)\p{Lu}\p{Ll}/u;
+const INITIAL = /^\p{Lu}\.?$/u;
+/** What remains of an accented letter in a file that was opened with the wrong encoding. */
+const MISENCODED_LETTER = /\uFFFD|[ÃÅÄ][\u00A1-\u00BF]/;
 
 function getSuggestions({ nickname, omittedText }: PersonName, issue: DraftIssue | undefined): string[] {
   const initial = /\p{Lu}/u.exec(omittedText)?.[0] ?? /\p{Ll}/u.exec(omittedText)?.[0].toUpperCase();
   return uniq(compact([initial && `${nickname} ${initial}`, issue?.type === 'doubleName' && issue.fullNickname]));
 }
 
-function getParsingIssue({ nickname, nextWord }: PersonName, isFirstNameList: boolean): DraftIssue | undefined {
+function countOmittedNames({ omittedText }: PersonName): number {
+  return omittedText.split(' ').filter((word) => word !== '' && !isParticle(word)).length;
+}
+
+/** `medianOmittedCount` is the list's median of `countOmittedNames`: below 1 for a list of first names. */
+function getParsingIssue(name: PersonName, medianOmittedCount: number): DraftIssue | undefined {
+  const { nickname, nextWord } = name;
+  const isFirstNameList = medianOmittedCount < 1;
+  if (countOmittedNames(name) >= medianOmittedCount + 2) return { type: 'severalStudents' };
+  if (MISENCODED_LETTER.test(nickname)) return { type: 'misencoded' };
+  if (INITIAL.test(nickname)) return { type: 'initialOnly' };
   if (nextWord && (isFirstNameList || isCommonFirstName(nextWord))) {
     return { type: 'doubleName', fullNickname: `${nickname} ${nextWord}` };
   }
-  return UNSPLIT_NAME.test(nickname) ? { type: 'unsplitName' } : undefined;
+  const isUnsplit = UNSPLIT_NAME.test(nickname) || isCommonFirstName(JOINED_NAME.exec(nickname)?.[1]);
+  return isUnsplit ? { type: 'unsplitName' } : undefined;
 }
 
 /** Applies `edits` to the parsed `names`, and marks those that need a look before they join `students`. */
 export function buildStudentDrafts(names: PersonName[], edits: DraftEdits, students: Student[]): StudentDraft[] {
-  const isFirstNameList = 2 * names.filter((name) => name.omittedText !== '').length <= names.length;
+  const medianOmittedCount = median(names.map(countOmittedNames));
   const classroomNameKeys = new Set(students.map((student) => getNameKey(student.nickname)));
   const seenNameKeys = new Set(classroomNameKeys);
   const occurrenceCounts = new Map<string, number>();
@@ -62,7 +81,7 @@ export function buildStudentDrafts(names: PersonName[], edits: DraftEdits, stude
     const nickname = edit ?? name.nickname;
     const nameKey = getNameKey(nickname);
     const message = getTextError(nickname, NICKNAME_RULES);
-    const parsingIssue = getParsingIssue(name, isFirstNameList);
+    const parsingIssue = getParsingIssue(name, medianOmittedCount);
     let issue = edit === undefined ? parsingIssue : undefined;
     if (seenNameKeys.has(nameKey)) issue = { type: 'duplicate', isInClassroom: classroomNameKeys.has(nameKey) };
     if (message) issue = { type: 'invalid', message };

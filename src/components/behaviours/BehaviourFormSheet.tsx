@@ -30,7 +30,7 @@ export function BehaviourFormSheet({ classroom, behaviour, onClose }: BehaviourF
   const enqueueOperations = useEnqueueOperations();
   const showToast = useShowToast();
   const classId = classroom.id;
-  const siblings = classroom.behaviours.filter(({ id, archived }) => !archived && id !== behaviour?.id);
+  const siblings = classroom.behaviours.filter(({ id }) => id !== behaviour?.id);
   const [initialValues] = useState<BehaviourTemplate>({
     name: behaviour?.name ?? '',
     points: behaviour?.points ?? MIN_BEHAVIOUR_POINTS,

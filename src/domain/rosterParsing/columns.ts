@@ -47,6 +47,10 @@ function getWords(name: string): string[] {
   return getNameWords(stripDecorations(name));
 }
 
+function hasOnlyFullNames({ names }: NameColumn): boolean {
+  return names.every((name) => getWords(name).length > 1);
+}
+
 function getCommonNameShare({ names }: NameColumn): number {
   return meanBy(names, (name) => Number(getWords(name).some(isCommonFirstName)));
 }
@@ -80,8 +84,7 @@ function isListAcrossColumns(columns: NameColumn[], { header, rows, delimiter }:
     return nameRows.length === 1 || (first !== undefined && getCommonNameShare(first) > 0);
   }
   // Rows of the same number of single words are one student each, even where the surnames are first names too.
-  const hasFullNames = columns.every(({ names }) => names.every((name) => getWords(name).length > 1));
-  const isGrid = hasFullNames || columns.length > 3 || (isRagged && delimiter !== ',');
+  const isGrid = columns.every(hasOnlyFullNames) || columns.length > 3 || (isRagged && delimiter !== ',');
   return isGrid && columns.every((column) => getCommonNameShare(column) >= 1 / 4);
 }
 
@@ -104,5 +107,14 @@ export function inferColumn(columns: NameColumn[], table: Table): ColumnInferenc
     .map((column, position) => ({ column, score: scoreColumn(column, table, position === 1 && columns.length === 2) }))
     .sort((first, second) => second.score - first.score);
   const margin = (best?.score ?? 0) - (runnerUp?.score ?? 0);
-  return { column: best?.column.index, isAmbiguous: margin <= DECISIVE_SCORE_MARGIN + Number.EPSILON };
+  const hasCompetingColumn = columns.some(
+    (column) =>
+      column !== best?.column &&
+      // Common first names may be more students. Beside full names, the best column may be the parents'.
+      (getCommonNameShare(column) >= 1 / 3 || (best !== undefined && hasOnlyFullNames(best.column))),
+  );
+  return {
+    column: best?.column.index,
+    isAmbiguous: hasCompetingColumn || margin <= DECISIVE_SCORE_MARGIN + Number.EPSILON,
+  };
 }

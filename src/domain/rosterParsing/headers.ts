@@ -20,7 +20,7 @@ const HEADER_PATTERNS: [ColumnKind, RegExp][] = [
   ['surnameFirstName', new RegExp(`^((full )?name )?${SURNAME} ${FIRST_NAME}( middle| mi?)?$`)],
   ['surnameFirstName', /^(nom (et )?prenom|(nach)?name vorname|apellidos y nombres?|cognome (e )?nome)$/],
   ['fullName', new RegExp(`^(name )?${FIRST_NAME} ${SURNAME}$`)],
-  ['fullName', /^((full|display) ?)?names?$/],
+  ['fullName', /^((full|display|sortable) ?)?names?$/],
   [
     'fullName',
     /^(nom|eleves?|nombres?( completo| y apellidos)?|alumn[oa]s?|estudiantes?|nome|naam|namn|navn|schuler)$/,

@@ -30,6 +30,8 @@ const HEADING_PATTERNS = [
   /^(year|grade|room|period|term|week|form|group|table|team|section|reception|kindergarten|boys|girls)(\b|\d)/i,
   // Footers: "Total 26", "Page 1 of 2".
   /^(totals?|count|average|points|printed|generated|exported|updated|created|date|report|source|notes?|page \d+)\b/i,
+  // An email's greeting and closing: "Dear Sam", "Kind regards".
+  /^((hi|hello|dear) \S|((many )?thanks|thank you|((kind|best) )?regards|best wishes)\b)/i,
   // Dates: "Autumn 2026-27", "Monday 11 January", "January 11, 2027".
   /\b20\d\d ?[-–/] ?(20)?\d\d$/,
   /^(mon|tues|wednes|thurs|fri)day,? (\d|\w+ \d)/i,
@@ -78,6 +80,11 @@ export function isName(cell: string): boolean {
 
 export function isCommonFirstName(word = ''): boolean {
   return COMMON_FIRST_NAMES.has(deburr(word).toLowerCase());
+}
+
+/** True for the "van" and the "der" of "van der Berg", which lengthen a surname. */
+export function isParticle(word: string): boolean {
+  return /^(van|von|der?|den|del|d[aiou]s?|l[ae]|bint?|al|el|y)$/i.test(word);
 }
 
 /** True for "RUIZ" and "McDONALD", but not for a single initial. */

@@ -2,6 +2,8 @@ import { sumBy } from 'es-toolkit';
 
 import { getNameWords, isCommonFirstName, isUpperCase, stripDecorations } from './nameText';
 
+export type NameOrder = 'firstNameFirst' | 'surnameFirst';
+
 export interface PersonName {
   nickname: string;
   /** The words of the name that `nickname` leaves out, for the preview only. */
@@ -38,18 +40,19 @@ function startsWithCapitalSurname([firstWord = '', ...otherWords]: string[]): bo
   return isUpperCase(firstWord) && otherWords.some(isCapitalized);
 }
 
-/** Whether a list without commas, such as "Ruiz Ana", has the surnames first. */
-export function inferSurnameFirst(cells: string[]): boolean {
+/** Returns the order of the names in a list without commas, such as "Ruiz Ana", or undefined on weak evidence. */
+export function inferNameOrder(cells: string[]): NameOrder | undefined {
   const names = cells
     .filter((cell) => !cell.includes(','))
     .map((cell) => getNameWords(stripDecorations(cell)))
     .filter((words) => words.length > 1);
-  const score = sumBy(names, (words) => {
+  const surnameFirstScore = sumBy(names, (words) => {
     if (startsWithCapitalSurname(words) && normalizeCase(words[0] ?? '') !== words[0]) return 1;
     return Number(isCommonFirstName(words.at(-1))) - Number(isCommonFirstName(words[0]));
   });
   // Many surnames are first names too, so one or two matches prove nothing.
-  return score >= Math.max(2, names.length / 4);
+  if (surnameFirstScore >= Math.max(2, names.length / 4)) return 'surnameFirst';
+  return -surnameFirstScore >= names.length / 4 ? 'firstNameFirst' : undefined;
 }
 
 function findFirstNameIndex(words: string[], isSurnameFirst: boolean): number {
@@ -76,11 +79,11 @@ function buildName(words: string[], startIndex: number, endIndex: number): Perso
 }
 
 /** Reads "Ana Ruiz", "Ruiz, Ana Maria" or "RUIZ Ana" as "Ana". "Sam P" and `Jo "JJ"` stay whole. */
-export function readFullName(cell: string, isSurnameFirst: boolean): PersonName {
+export function readFullName(cell: string, order: NameOrder): PersonName {
   const parts = stripDecorations(cell).split(',').map(getNameWords);
   const [surnameWords = [], firstNameWords] = parts.filter((words) => words.length > 0);
   const words = parts.flat();
-  const index = firstNameWords ? surnameWords.length : findFirstNameIndex(words, isSurnameFirst);
+  const index = firstNameWords ? surnameWords.length : findFirstNameIndex(words, order === 'surnameFirst');
   const nextWord = words[index + 1] ?? '';
   const keepsNextWord =
     (words.length === 2 && /^\p{L}\.?$/u.test(nextWord) && CASED_SCRIPT.test(nextWord)) ||
@@ -95,6 +98,6 @@ export function readFirstName(cell: string, surname: string): PersonName {
   const [, secondWord = ''] = words;
   const isSurnameWord = surname.toLowerCase().split(/[ -]/).includes(secondWord.toLowerCase());
   const repeatsSurname = isSurnameWord || secondWord.toLowerCase().includes(surname.toLowerCase());
-  if (repeatsSurname || words.length !== 2 || cell.includes(',')) return readFullName(cell, false);
+  if (repeatsSurname || words.length !== 2 || cell.includes(',')) return readFullName(cell, 'firstNameFirst');
   return buildName(words, 0, INITIAL.test(secondWord) ? 1 : 2);
 }

@@ -1,6 +1,8 @@
+import { median } from 'es-toolkit';
+
 import type { ColumnChoice, NameColumn } from './columns';
 import { classifyHeader, type ColumnKind } from './headers';
-import { isName, mentionsStaffRole, stripDecorations } from './nameText';
+import { getNameWords, isCommonFirstName, isName, mentionsStaffRole, stripDecorations } from './nameText';
 import type { Table } from './table';
 
 /** The text of one student's name. */
@@ -13,21 +15,36 @@ export interface NameCell {
 const FORMER_STUDENT_STATUS = /^(inactive|withdrawn|left|leaver|dropped|transferred|archived|(tobe)?deleted)$/i;
 const CONJUNCTION = /(?:^| )(?:and|&) /;
 
-/** Splits "Ana, Ben and Cleo". Two names around a comma are one student's: "Ruiz, Ana". */
-function splitList(cell: string): string[] {
+const LIST_SEPARATOR = /[,;]| [/•·+] |\/(?=\p{Lu})/u;
+
+function countNameWords(text: string): number {
+  return getNameWords(stripDecorations(text)).length;
+}
+
+/** Whether each half of "Ana, Ben" or "Ana Ruiz, Ben Okafor" looks like the list's other lines. */
+function isStudentPair(names: string[], lineWordCount: number | undefined): boolean {
+  const [firstWord] = getNameWords(names[0] ?? '');
+  const hasLineLength = names.every((name) => countNameWords(name) === lineWordCount);
+  return hasLineLength && (lineWordCount === 1 || isCommonFirstName(firstWord));
+}
+
+/** Splits "Ana, Ben and Cleo". Two names around a comma are usually one student's: "Ruiz, Ana". */
+function splitList(cell: string, lineWordCount: number | undefined): string[] {
   const text = stripDecorations(cell);
-  const names = text.split(/[,;]| \/ /).flatMap((part) => part.split(CONJUNCTION));
-  const isList = names.filter((name) => isName(name.trim())).length > (/^[^,]*,[^,]*$/.test(text) ? 2 : 1);
-  return isList && isName(cell) ? names.map((name) => name.trim()) : [cell];
+  const parts = text.split(LIST_SEPARATOR).flatMap((part) => part.split(CONJUNCTION));
+  const names = parts.map((part) => part.trim()).filter(isName);
+  const isSurnameFirst = /^[^,]*,[^,]*$/.test(text) && names.length === 2 && !isStudentPair(names, lineWordCount);
+  return names.length > 1 && !isSurnameFirst && isName(cell) ? names : [cell];
 }
 
 /** Returns a function that lists the students of a row of `table`, with their names taken from `choice`. */
 export function createRowReader(
-  { header, delimiter }: Table,
+  { header, rows, delimiter }: Table,
   columns: NameColumn[],
   choice: ColumnChoice,
 ): (row: string[]) => NameCell[] {
   const kinds = header.map(classifyHeader);
+  const lineWordCount = delimiter ? undefined : median(rows.map(([cell = '']) => countNameWords(cell)));
   const getCell = (row: string[], kind: ColumnKind): string => row[kinds.indexOf(kind)] ?? '';
 
   const readHeadedRow = (row: string[], index: number): NameCell => {
@@ -54,8 +71,10 @@ export function createRowReader(
       return [{ text: `${stripDecorations(surname)}, ${firstName}` }];
     }
     // A line without the delimiter, such as "Ben Okafor" under "Ruiz, Ana", is a whole name.
-    const cells = row.length === 1 || choice === 'all' ? row : [row[choice] ?? ''];
-    return cells.flatMap(splitList).map((text) => ({ text }));
+    // In a spreadsheet, a single word is the first column of a row whose other cells are empty.
+    const isWholeName = row.length === 1 && (delimiter !== '\t' || countNameWords(surname) > 1);
+    const cells = isWholeName || choice === 'all' ? row : [row[choice] ?? ''];
+    return cells.flatMap((cell) => splitList(cell, lineWordCount)).map((text) => ({ text }));
   };
 
   const isExcludedByColumns = (row: string[]): boolean => {

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import { cleanText } from '../text';
 import { findHeaderRowIndex } from './headers';
+import { convertHtmlToText } from './html';
 
 export interface Table {
   /** Empty when the text has no header row. */
@@ -21,13 +22,15 @@ const DELIMITERS = ['\t', ';', '|', ',', ' - ', SPACE_RUN_DELIMITER];
 const FORMAT_CHARACTERS = /[\uFEFF\u200E\u200F\u202A-\u202E\u2066-\u2069\uE000]/g;
 const EXCEL_SEPARATOR_HINT = /^"?sep=."?\n/i;
 const BRACKETED_EMAIL = / ?<[^<>\s@]+@[^<>\s]+>/g;
+/** The time and the sender that a messaging app puts before a copied message. */
+const MESSAGE_PREFIX = /^\[\d[^\]\n]*\] [^:\n]+: /gm;
 /** The start of "Oak: Ana, Ben" or "Name: Ana". */
 const LIST_LABEL = /^(?:names?: |(?!teacher)[^:,\t\n]{1,30}: (?=[^,\n]+, \p{L}))/gimu;
 /** The space before the "2." of "1. Ana 2. Ben". */
 const INLINE_NUMBER_GAP = /(?<=\p{Ll}),? (?=\d{1,2}[.)] ?\p{Lu})/gu;
 
 function normalizeText(text: string): string {
-  return text
+  return convertHtmlToText(text)
     .replace(FORMAT_CHARACTERS, '')
     .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
     .replace(EXCEL_SEPARATOR_HINT, '')
@@ -35,6 +38,7 @@ function normalizeText(text: string): string {
     .replace(/[，、،]/g, ',')
     .replace(/[；؛]/g, ';')
     .replace(/, (?:Jn?r|Sn?r|II|III|IV)\b\.?/g, '')
+    .replace(MESSAGE_PREFIX, '')
     .replace(LIST_LABEL, '')
     .replace(INLINE_NUMBER_GAP, '\n');
 }

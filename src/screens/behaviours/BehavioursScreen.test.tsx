@@ -40,6 +40,16 @@ test('a name that the class already uses is refused', async () => {
   expect(await screen.findByText('This class already has a behaviour with that name')).toBeOnTheScreen();
 });
 
+test('an archived behaviour’s name is refused, so that restoring it gives no duplicate', async () => {
+  await renderApp({ path, classrooms: [buildClassroom({ behaviours: [buildBehaviour({ archived: true })] })] });
+
+  await pressControl('Add behaviour');
+  await fillField('Name', 'Kindness');
+  await pressControl('Save');
+
+  expect(await screen.findByText(/^An archived behaviour has that name/)).toBeOnTheScreen();
+});
+
 test('an archived behaviour can be restored', async () => {
   await renderApp({ path });
 

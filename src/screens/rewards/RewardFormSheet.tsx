@@ -12,7 +12,6 @@ import { useShowToast } from '@/context/ToastContext';
 import { getCapacityError } from '@/domain/capacity';
 import { getChangedFields } from '@/domain/changedFields';
 import { buildRewardSchema } from '@/domain/classroomSchemas';
-import { getOfferedRewards } from '@/domain/rewards';
 import type { Classroom, Reward } from '@/domain/types';
 import { useEnqueueOperations } from '@/hooks/useEnqueueOperations';
 import { createId } from '@/services/ids';
@@ -28,7 +27,7 @@ export function RewardFormSheet({ classroom, reward, onClose }: RewardFormSheetP
   const enqueueOperations = useEnqueueOperations();
   const showToast = useShowToast();
   const classId = classroom.id;
-  const siblings = getOfferedRewards(classroom).filter(({ id }) => id !== reward?.id);
+  const siblings = classroom.rewards.filter(({ id }) => id !== reward?.id);
   const [capacityError] = useState(!reward && getCapacityError(classroom, 'rewards'));
 
   if (capacityError) return <LimitDialog message={capacityError} onClose={onClose} />;

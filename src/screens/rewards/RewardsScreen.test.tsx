@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildClassroom, buildStudent, buildTeacher } from '../../../test/builders';
+import { buildClassroom, buildReward, buildStudent, buildTeacher } from '../../../test/builders';
 import { fillField, pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
@@ -44,6 +44,16 @@ test('redeems for the student that the address names', async () => {
   await pressControl('Redeem for Cleo');
 
   await expectSpentPoints([0, 0, 3]);
+});
+
+test('an archived reward’s name is refused, so that restoring it gives no duplicate', async () => {
+  await renderRewards({ classrooms: [buildClassroom({ rewards: [buildReward({ archived: true })] })] });
+
+  await pressControl('Add reward');
+  await fillField('Name', 'Sticker');
+  await pressControl('Save');
+
+  expect(await screen.findByText(/^An archived reward has that name/)).toBeOnTheScreen();
 });
 
 test('Undo gives the points back', async () => {

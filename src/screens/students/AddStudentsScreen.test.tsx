@@ -66,13 +66,13 @@ test('pasting the whole list again can add only the newcomer', async () => {
 test('an ambiguous list cannot be added before its column is chosen', async () => {
   await pasteList('Adeyemi\tFolake\nHale\tWren');
 
-  expect(screen.getByRole('button', { name: 'Add 2 students' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Add students' })).toBeDisabled();
 });
 
 test('the column chosen for one list is not applied to the next', async () => {
   const { expectNicknames } = await pasteList('Adeyemi\tFolake\nHale\tWren');
 
-  await pressControl('Folake', 'radio');
+  await pressControl('Folake, Wren', 'radio');
   await fillField('Class list', 'Ana\tRuiz\nBen\tOkafor');
   await pressControl('Add 2 students');
 
@@ -82,7 +82,7 @@ test('the column chosen for one list is not applied to the next', async () => {
 test('the teacher picks the column of an ambiguous list', async () => {
   const { expectNicknames } = await pasteList('Adeyemi\tFolake\nHale\tWren');
 
-  await pressControl('Folake', 'radio');
+  await pressControl('Folake, Wren', 'radio');
   await pressControl('Add 2 students');
 
   await expectNicknames(['Folake', 'Wren']);
@@ -91,10 +91,29 @@ test('the teacher picks the column of an ambiguous list', async () => {
 test('the teacher says that surnames come first', async () => {
   const { expectNicknames } = await pasteList('Adeyemi Folake\nHale Wren');
 
-  await pressControl('Surname first', 'radio');
+  await pressControl('Folake, Wren, Surname first', 'radio');
   await pressControl('Add 2 students');
 
   await expectNicknames(['Folake', 'Wren']);
+});
+
+test('an inferred name order can be changed', async () => {
+  const { expectNicknames } = await pasteList('James Wren\nThomas Idris');
+
+  await pressControl('First name first, Change');
+  await pressControl('Wren, Idris, Surname first', 'radio');
+  await pressControl('Add 2 students');
+
+  await expectNicknames(['Wren', 'Idris']);
+});
+
+test('the teacher says that each word is a student', async () => {
+  const { expectNicknames } = await pasteList('Ana Ben Cleo');
+
+  await pressControl('Ana, Ben, Cleo, First names only', 'radio');
+  await pressControl('Add 3 students');
+
+  await expectNicknames(['Ana', 'Ben', 'Cleo']);
 });
 
 test('more than 60 students are refused with the limit', async () => {

@@ -11,7 +11,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { TextField } from '@/components/common/TextField';
 import { getCapacityError } from '@/domain/capacity';
 import { formatCount } from '@/domain/formatCount';
-import { parseRoster, type RosterOptions } from '@/domain/roster';
+import { findUnansweredQuestion, parseRoster, type RosterOptions } from '@/domain/roster';
 import { assignAvatars, buildStudentDrafts, type DraftEdits } from '@/domain/studentDrafts';
 import { getActiveStudents } from '@/domain/students';
 import type { OperationInput } from '@/domain/types';
@@ -40,8 +40,9 @@ export function AddStudentsScreen({ classroom, navigation }: ClassroomScreenProp
   const allDrafts = buildStudentDrafts(roster.names, edits, students);
   const drafts = assignAvatars(allDrafts.slice(0, MAX_PREVIEW_COUNT), students);
   const invalidDraft = drafts.find((draft) => draft.issue?.type === 'invalid');
+  const hasUnansweredQuestion = findUnansweredQuestion(roster) !== undefined;
   const error =
-    (roster.isColumnAmbiguous ? 'Choose the column with the first names to continue.' : undefined) ??
+    (hasUnansweredQuestion ? 'Answer the question under your list to continue.' : undefined) ??
     getCapacityError(classroom, 'students', Math.max(1, allDrafts.length)) ??
     (invalidDraft && `Rename or remove “${invalidDraft.nickname}” to continue.`);
 
@@ -75,7 +76,11 @@ export function AddStudentsScreen({ classroom, navigation }: ClassroomScreenProp
         <>
           {error && <FieldError message={error} />}
           <Button
-            label={allDrafts.length === 0 ? 'Add students' : `Add ${formatCount(allDrafts.length, 'student')}`}
+            label={
+              allDrafts.length === 0 || hasUnansweredQuestion
+                ? 'Add students'
+                : `Add ${formatCount(allDrafts.length, 'student')}`
+            }
             disabled={drafts.length === 0 || Boolean(error)}
             onPress={addStudents}
           />
@@ -107,8 +112,9 @@ export function AddStudentsScreen({ classroom, navigation }: ClassroomScreenProp
         </View>
       </View>
       <RosterQuestions roster={roster} onAnswer={(answer) => setOptions({ ...options, ...answer })} />
-      {roster.names.length > 0 && (
+      {roster.names.length > 0 && !hasUnansweredQuestion && (
         <>
+          <SkippedLines lines={roster.skippedLines} />
           <RosterPreview
             drafts={drafts}
             totalCount={allDrafts.length}
@@ -116,7 +122,6 @@ export function AddStudentsScreen({ classroom, navigation }: ClassroomScreenProp
             edits={edits}
             onChange={setEdits}
           />
-          <SkippedLines lines={roster.skippedLines} />
         </>
       )}
       {text === '' && (

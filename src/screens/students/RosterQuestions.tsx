@@ -1,15 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Chip } from '@/components/common/Chip';
-import { ChipGroup } from '@/components/common/ChipGroup';
-import { Section } from '@/components/common/Section';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
-import type { Roster, RosterOptions } from '@/domain/roster';
+import { Banner } from '@/components/common/Banner';
+import { findUnansweredQuestion, type Roster, type RosterOptions } from '@/domain/roster';
 
-const NAME_ORDERS = [
-  { value: 'firstName', label: 'First name first' },
-  { value: 'surname', label: 'Surname first' },
-];
+import { RosterQuestionCard } from './RosterQuestionCard';
 
 interface RosterQuestionsProps {
   roster: Roster;
@@ -18,30 +12,37 @@ interface RosterQuestionsProps {
 
 /** The choices that change how this list is read. Renders nothing for a list that can only be read one way. */
 export function RosterQuestions({ roster, onAnswer }: RosterQuestionsProps): ReactNode {
-  const choices = [...roster.columns, { index: 'all' as const, label: 'All of them' }];
+  const { questions, isUnconfirmed } = roster;
+  const unansweredQuestion = findUnansweredQuestion(roster);
 
   return (
     <>
-      {roster.columns.length > 1 && (
-        <Section title="Which column has the first names?">
-          <ChipGroup label="Column with the first names">
-            {choices.map(({ index, label }) => (
-              <Chip
-                key={index}
-                label={label}
-                selected={index === roster.column && !roster.isColumnAmbiguous}
-                onPress={() => onAnswer({ column: index })}
-              />
-            ))}
-          </ChipGroup>
-        </Section>
+      {questions.column && (
+        <RosterQuestionCard
+          title="Which column has the first names?"
+          question={questions.column}
+          onAnswer={(column) => onAnswer({ column })}
+        />
       )}
-      {roster.dependsOnNameOrder && (
-        <SegmentedControl
-          label="Order of the names"
-          options={NAME_ORDERS}
-          value={roster.isSurnameFirst ? 'surname' : 'firstName'}
-          onChange={(order) => onAnswer({ isSurnameFirst: order === 'surname' })}
+      {questions.wordGrouping && unansweredQuestion !== 'column' && (
+        <RosterQuestionCard
+          title="Where does each name end?"
+          question={questions.wordGrouping}
+          onAnswer={(wordGrouping) => onAnswer({ wordGrouping })}
+        />
+      )}
+      {questions.nameOrder && (!unansweredQuestion || unansweredQuestion === 'nameOrder') && (
+        <RosterQuestionCard
+          title="Which are the first names?"
+          question={questions.nameOrder}
+          onAnswer={(nameOrder) => onAnswer({ nameOrder })}
+        />
+      )}
+      {isUnconfirmed && !unansweredQuestion && (
+        <Banner
+          icon="eye-outline"
+          title="Check that these are first names"
+          message="The class will see them. Tap a name to change it."
         />
       )}
     </>

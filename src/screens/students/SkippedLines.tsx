@@ -1,25 +1,26 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { AppText } from '@/components/common/AppText';
-import { Section } from '@/components/common/Section';
+import { Banner } from '@/components/common/Banner';
 import { formatCount } from '@/domain/formatCount';
 
-const MAX_LINE_COUNT = 12;
+const COLLAPSED_LINE_COUNT = 3;
 
 /** Lists the lines that gave no student, so that nobody is left out unnoticed. */
 export function SkippedLines({ lines }: { lines: string[] }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
   if (lines.length === 0) return null;
 
+  const visibleLines = isExpanded ? lines : lines.slice(0, COLLAPSED_LINE_COUNT);
+
   return (
-    <Section title="Not read as students" detail={formatCount(lines.length, 'line')}>
-      {lines.slice(0, MAX_LINE_COUNT).map((line, index) => (
-        <AppText key={index} variant="caption" color="textSecondary" numberOfLines={1}>
-          {line}
-        </AppText>
-      ))}
-      {lines.length > MAX_LINE_COUNT && (
-        <AppText bold variant="caption" color="textSecondary">{`and ${lines.length - MAX_LINE_COUNT} more`}</AppText>
-      )}
-    </Section>
+    <Banner
+      tone="warning"
+      icon="remove-circle-outline"
+      title={`${formatCount(lines.length, 'line')} left out`}
+      message={visibleLines.join('\n')}
+      action={
+        visibleLines.length < lines.length ? { label: 'Show all', onPress: () => setIsExpanded(true) } : undefined
+      }
+    />
   );
 }

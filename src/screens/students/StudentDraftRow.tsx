@@ -27,6 +27,12 @@ function describeIssue(issue: DraftIssue, nickname: string): string {
       return `Known as ${issue.fullNickname}?`;
     case 'unsplitName':
       return 'This may include a surname';
+    case 'severalStudents':
+      return 'If this is two students, give each a line';
+    case 'initialOnly':
+      return 'This is only an initial';
+    case 'misencoded':
+      return 'A letter didn’t paste properly';
   }
 }
 
