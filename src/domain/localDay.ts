@@ -1,5 +1,7 @@
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 
+import { getUsableTimeZone } from './usableTimeZone';
+
 export interface LocalDay {
   /** The date in `yyyy-MM-dd` form. */
   localDate: string;
@@ -9,6 +11,7 @@ export interface LocalDay {
 
 /** Returns the calendar day in `timeZone` that contains `time`. */
 export function getLocalDay(time: Date | number, timeZone: string): LocalDay {
-  const localDate = formatInTimeZone(time, timeZone, 'yyyy-MM-dd');
-  return { localDate, startTime: fromZonedTime(`${localDate}T00:00:00`, timeZone).getTime() };
+  const usableTimeZone = getUsableTimeZone(timeZone);
+  const localDate = formatInTimeZone(time, usableTimeZone, 'yyyy-MM-dd');
+  return { localDate, startTime: fromZonedTime(`${localDate}T00:00:00`, usableTimeZone).getTime() };
 }

@@ -23,7 +23,12 @@ export function RootNavigator(): ReactNode {
     <Stack.Navigator
       // Opens a link, such as a bookmarked class, after the sign-in that interrupted it.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-      screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
+      screenOptions={{
+        headerShown: false,
+        // From iOS 26, a swipe anywhere would otherwise go back, also from a slider or a hurried tap on a tile.
+        fullScreenGestureEnabled: false,
+        animation: reducedMotion ? 'none' : 'default',
+      }}
       layout={({ state, children }) => <RootLayout state={state}>{children}</RootLayout>}
     >
       {isSignedOut ? (

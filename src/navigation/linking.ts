@@ -9,7 +9,8 @@ function buildToolPath(name: string): PathConfig<object> {
 
 /** Each screen's address on the web, and after `tallywood://` on a phone. */
 export const LINKING: LinkingOptions<RootParamList> = {
-  prefixes: [createURL('/')],
+  // The system delivers an https link only for the host that the app claimed when it was built.
+  prefixes: [createURL('/'), 'https://*'],
   config: {
     initialRouteName: 'Tabs',
     screens: {

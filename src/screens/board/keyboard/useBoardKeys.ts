@@ -1,7 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
-
 import type { Student } from '@/domain/types';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 import type { BoardController } from '../useBoardController';
 
@@ -10,17 +8,7 @@ import type { BoardController } from '../useBoardController';
  * Back, which leaves a mode before it leaves the board.
  */
 export function useBoardKeys(board: BoardController, _visibleStudents: Student[]): string {
-  const isInMode = board.mode.type !== 'default';
-  const exitMode = useEffectEvent(board.exitMode);
-
-  useEffect(() => {
-    if (!isInMode) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      exitMode();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isInMode]);
+  useHardwareBack(board.mode.type !== 'default', board.exitMode);
 
   return '';
 }
