@@ -12,6 +12,8 @@ import { SessionProvider } from '@/context/SessionContext';
 import { ToastProvider } from '@/context/ToastContext';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { ErrorScreen } from '@/screens/status/ErrorScreen';
+// Evaluated at start-up: on the web it adds the live region, which must exist before its first message.
+import '@/services/screenReader';
 import type { Services } from '@/services/types';
 import { FONT_SOURCES } from '@/theme/fonts';
 

@@ -30,7 +30,7 @@ interface SheetProps extends PropsWithChildren {
 
 /**
  * A bottom sheet that is open while it is mounted. Unmounting removes it at once, so no animation delays the
- * next tap. iOS presents one modal per parent: render a dialog that opens over a sheet among its `children`.
+ * next tap. iOS presents one modal per parent: render a sheet that opens over another among its `children`.
  */
 export function Sheet({
   title,

@@ -78,6 +78,7 @@ export function HistorySheet({ classroom, onClose }: { classroom: Classroom; onC
           data={items}
           keyExtractor={({ entry }) => getEntryId(entry)}
           initialNumToRender={10}
+          maxToRenderPerBatch={4}
           windowSize={7}
           onEndReached={() => olderEntriesStatus === 'available' && loadOlderEntries()}
           contentContainerStyle={styles.list}

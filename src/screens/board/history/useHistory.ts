@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 
 import { getErrorCode } from '@/api/errors';
 import { fetchHistoryPage } from '@/api/history';
@@ -39,7 +39,7 @@ export function useHistory(classroom: Classroom, studentId: string | undefined):
   // A class at version 0 has not reached the server.
   const needsServer = version > 0 && hasOlderHistory(classroom);
 
-  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: ['history', classId, studentId],
     queryFn: ({ pageParam, signal }) =>
       fetchHistoryPage(apiClient, { classId, studentId, cursor: pageParam || undefined }, signal),
@@ -49,6 +49,9 @@ export function useHistory(classroom: Classroom, studentId: string | undefined):
     // A kept page could offer to take back an award that was revoked since.
     gcTime: 0,
   });
+  const { fetchNextPage, refetch } = query;
+  // A page renders in the background, since it can arrive while the sheet is still opening.
+  const { data, error, isFetching, hasNextPage } = useDeferredValue(query);
 
   const loadedVersionRef = useRef(version);
   useEffect(() => {
