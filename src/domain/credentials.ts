@@ -15,7 +15,7 @@ export function parseEmail(text: string): string {
 }
 
 /** Returns the invitation or reset code in `text`, which may be in any case, spaced out, or a whole link. */
-export function parseCode(text: string): string {
+function parseCode(text: string): string {
   const linkedCode = /(?:\/invite\/|[?&]code=)(\w+)/.exec(text)?.[1];
   return cleanText(linkedCode ?? text)
     .replace(/[ -]/g, '')

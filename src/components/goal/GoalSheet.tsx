@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
@@ -25,6 +26,7 @@ interface GoalSheetProps {
 export function GoalSheet({ classroom, onClose }: GoalSheetProps): ReactNode {
   const { id: classId, goal } = classroom;
   const enqueueOperations = useEnqueueOperations();
+  const targetRef = useRef<TextInput>(null);
   const [resetsProgress, setResetsProgress] = useState(goal !== null && isGoalReached(goal));
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
@@ -56,8 +58,17 @@ export function GoalSheet({ classroom, onClose }: GoalSheetProps): ReactNode {
         icon="flag-outline"
         placeholder="Such as Class picnic"
         maxCharacters={MAX_NAME_LENGTH}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => targetRef.current?.focus()}
       />
-      <FormTextField name="targetPoints" label="Points to reach" icon="star-outline" inputMode="numeric" />
+      <FormTextField
+        ref={targetRef}
+        name="targetPoints"
+        label="Points to reach"
+        icon="star-outline"
+        inputMode="numeric"
+      />
       <GoalTargetSuggestions classroom={classroom} />
       {goal && goal.progressPoints > 0 && (
         <ListGroup>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { isOwner } from '@/domain/membership';
@@ -24,6 +25,7 @@ export function CoteachersScreen({ navigation, route }: ScreenProps<'Coteachers'
 
   return (
     <Screen key={classId} header={<ScreenHeader title="Co-teachers" subtitle={classroom.name} />}>
+      <OfflineBanner />
       {isOwner(classroom, teacher.id) && <InvitationsSection classroom={classroom} />}
       <MembersSection classroom={classroom} />
     </Screen>

@@ -39,7 +39,7 @@ export function GroupFormSheet({ classroom, group, onClose }: GroupFormSheetProp
       ? { name: group.name, colour: group.colour, studentIds: getGroupMembers(students, group.id).map(({ id }) => id) }
       : { ...getNewGroupDefaults(siblings), studentIds: [] },
   );
-  const saveGroup = useSaveGroup(classroom.id, group?.id, initialValues);
+  const saveGroup = useSaveGroup(classroom, group?.id, initialValues);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const [capacityError] = useState(!group && getCapacityError(classroom, 'groups'));
 

@@ -35,6 +35,19 @@ test('editing a group moves the ticked students in and the unticked ones out', a
   await waitFor(() => expect(getGroupIds(server, classroom)).toEqual([null, oak.id]));
 });
 
+test('an unticked student stays in the group that another device moved them to meanwhile', async () => {
+  const { server, teacher, classroom, changeServer } = await renderGroups();
+  const move = { type: 'update_student', classId: classroom.id, studentId: students[0].id, groupId: birch.id };
+
+  await pressControl('Oak, 1 student');
+  await pressControl('Ana', 'checkbox');
+  await pressControl('Ben, in Birch', 'checkbox');
+  await changeServer(() => server.executeOperations(teacher.id, [move]));
+  await pressControl('Save');
+
+  await waitFor(() => expect(getGroupIds(server, classroom)).toEqual([birch.id, oak.id]));
+});
+
 test('deleting a group keeps its students', async () => {
   const { server, classroom } = await renderGroups();
 

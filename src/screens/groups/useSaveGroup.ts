@@ -1,7 +1,8 @@
-import { difference } from 'es-toolkit';
+import { difference, intersection } from 'es-toolkit';
 
 import { getChangedFields } from '@/domain/changedFields';
-import type { Group, OperationInput } from '@/domain/types';
+import { getGroupMembers } from '@/domain/groupEditing';
+import type { Classroom, Group, OperationInput } from '@/domain/types';
 import { useEnqueueOperations } from '@/hooks/useEnqueueOperations';
 import { createId } from '@/services/ids';
 
@@ -11,13 +12,14 @@ export interface GroupFields extends Pick<Group, 'name' | 'colour'> {
 
 /** Returns a function that queues the difference between a group's `initialFields` and its edited `fields`. */
 export function useSaveGroup(
-  classId: string,
+  classroom: Classroom,
   existingGroupId: string | undefined,
   initialFields: GroupFields,
 ): (fields: GroupFields) => void {
   const enqueueOperations = useEnqueueOperations();
 
   return ({ studentIds, ...fields }) => {
+    const classId = classroom.id;
     const groupId = existingGroupId ?? createId();
     const changes = getChangedFields(initialFields, fields);
     const operations: OperationInput[] = [];
@@ -27,7 +29,9 @@ export function useSaveGroup(
     for (const studentId of difference(studentIds, initialFields.studentIds)) {
       operations.push({ type: 'update_student', classId, studentId, groupId });
     }
-    for (const studentId of difference(initialFields.studentIds, studentIds)) {
+    // A student whom another device has moved meanwhile stays in the new group.
+    const memberIds = getGroupMembers(classroom.students, groupId).map(({ id }) => id);
+    for (const studentId of intersection(difference(initialFields.studentIds, studentIds), memberIds)) {
       operations.push({ type: 'update_student', classId, studentId, groupId: null });
     }
     enqueueOperations(...operations);

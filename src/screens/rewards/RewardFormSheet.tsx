@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { FormSheet } from '@/components/common/FormSheet';
@@ -26,6 +27,7 @@ interface RewardFormSheetProps {
 export function RewardFormSheet({ classroom, reward, onClose }: RewardFormSheetProps): ReactNode {
   const enqueueOperations = useEnqueueOperations();
   const showToast = useShowToast();
+  const costRef = useRef<TextInput>(null);
   const classId = classroom.id;
   const siblings = classroom.rewards.filter(({ id }) => id !== reward?.id);
   const [capacityError] = useState(!reward && getCapacityError(classroom, 'rewards'));
@@ -69,8 +71,12 @@ export function RewardFormSheet({ classroom, reward, onClose }: RewardFormSheetP
             icon="gift-outline"
             placeholder="Such as Teacher’s chair"
             maxCharacters={MAX_NAME_LENGTH}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => costRef.current?.focus()}
           />
           <FormTextField
+            ref={costRef}
             name="cost"
             label="Cost"
             detail={`${MIN_REWARD_COST} to ${MAX_REWARD_COST} points`}

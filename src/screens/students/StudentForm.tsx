@@ -38,13 +38,15 @@ export function StudentForm({ classroom, student }: { classroom: Classroom; stud
     initialValues,
     validationSchema: NICKNAME_SCHEMA,
     onSubmit: (values) => {
-      const changes = getChangedFields(initialValues, { ...values, nickname: cleanText(values.nickname) });
+      const changes = getChangedFields(initialValues, { ...values, nickname: cleanText(values.nickname), groupId });
       if (changes) enqueueOperations({ ...update, ...changes });
       allowLeaving();
       navigation.goBack();
     },
   });
-  const { nickname, avatarId, groupId } = form.values;
+  const { nickname, avatarId } = form.values;
+  // The server rejects the whole update if it names a group that another device has deleted meanwhile.
+  const groupId: string | null = classroom.groups.find(({ id }) => id === form.values.groupId)?.id ?? null;
   const { discardDialog, allowLeaving } = useDiscardConfirmation(form.dirty);
   const classmates = classroom.students.filter(({ id, archived }) => id !== student.id && !archived);
   const isNicknameShared = includesName(

@@ -35,6 +35,22 @@ test('an edit leaves alone the fields that another device changed meanwhile', as
   await waitFor(() => expect(server.getClassroom(classroom.id).students[0]).toMatchObject(expected));
 });
 
+test('an edit is saved although another device deleted the chosen group meanwhile', async () => {
+  const group = buildGroup();
+  const classrooms = [buildClassroom({ groups: [group] })];
+  const { server, teacher, classroom, changeServer } = await renderApp({ path, classrooms });
+  const deletion = { type: 'delete_group', classId: classroom.id, groupId: group.id };
+
+  await pressControl(/^Ana,/);
+  await fillField('Nickname', 'Annie');
+  await pressControl('Oaks', 'radio');
+  await changeServer(() => server.executeOperations(teacher.id, [deletion]));
+  await pressControl('Save');
+
+  const expected = { nickname: 'Annie', groupId: null };
+  await waitFor(() => expect(server.getClassroom(classroom.id).students[0]).toMatchObject(expected));
+});
+
 test('a nickname of 21 characters gets a message', async () => {
   await renderApp({ path });
 
