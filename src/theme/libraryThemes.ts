@@ -1,17 +1,18 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as DefaultPaperTheme, type MD3Theme } from 'react-native-paper';
 
 import type { DesignTokens } from './designTokens';
 import { FONT_FAMILIES } from './typography';
 
+/** Sets every colour that the app's Paper components read. Importing `MD3DarkTheme` would bundle all of Paper. */
 export function buildPaperTheme({ isDark, colors, reducedMotion }: DesignTokens): MD3Theme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...DefaultPaperTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.regular } }),
     animation: { scale: reducedMotion ? 0 : 1 },
     colors: {
-      ...base.colors,
+      ...DefaultPaperTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       surface: colors.surface,
