@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,7 +17,8 @@ import { TABS } from './tabs';
 
 function ClassroomLinks({ activeClassId }: { activeClassId?: string }): ReactNode {
   const navigation = useNavigation();
-  const classrooms = useClassrooms();
+  // Deferred, so that an award reaches its tile without waiting for up to 50 links.
+  const classrooms = useDeferredValue(useClassrooms());
 
   return classrooms.map((classroom) => (
     <SidebarLink

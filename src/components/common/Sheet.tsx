@@ -12,6 +12,8 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 export const SHEET_MAX_WIDTH = 560;
+/** Of the window's height. A spring starts from rest, so the sheet's top edge starts inside the window. */
+const INITIAL_OFFSET_FRACTION = 0.92;
 /** Critically damped. The library's own spring takes several frames to bring the sheet into view. */
 const OPENING_SPRING = { mass: 1, stiffness: 784, damping: 56, overshootClamping: true };
 
@@ -60,7 +62,7 @@ export function Sheet({
       ref={sheetRef}
       gestureEnabled
       animated={!reducedMotion}
-      initialTranslateFactor={1}
+      initialTranslateFactor={INITIAL_OFFSET_FRACTION}
       openAnimationConfig={OPENING_SPRING}
       drawUnderStatusBar={false}
       overlayColor={colors.scrim}

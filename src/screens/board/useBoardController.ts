@@ -7,6 +7,7 @@ import { getAwardableBehaviours, type AwardRecipients } from '@/domain/awards';
 import { sortStudents } from '@/domain/students';
 import type { Behaviour, Classroom, Student } from '@/domain/types';
 import { useAwardPoints, type AwardControls, type GivenAward } from '@/hooks/useAwardPoints';
+import { useStableCallback } from '@/hooks/useStableCallback';
 
 import type { BoardModal, BoardMode } from './types';
 import { useAttendance, type Attendance } from './useAttendance';
@@ -60,10 +61,11 @@ export function useBoardController(classroom: Classroom, onAward: (award: GivenA
     [navigation],
   );
 
-  function openModal(nextModal: BoardModal): void {
+  // Stable, so that an award does not render the buttons of the header and the action bar.
+  const openModal = useStableCallback((nextModal: BoardModal): void => {
     const leadsToAward = nextModal.type === 'award' || nextModal.type === 'pinBehaviour';
     if (!leadsToAward || awardControls.requireAccess()) setModal(nextModal);
-  }
+  });
 
   function giveAward(behaviour: Behaviour, recipients: AwardRecipients): void {
     const award = awardControls.awardPoints(behaviour, recipients);

@@ -38,7 +38,7 @@ function describeSharing(classroom: Classroom, teacherId: string): string | unde
   return coteachers[0] && `With ${coteachers[0].displayName}`;
 }
 
-/** Memoised: the list stays mounted behind the board, where an award must render only its own class's card. */
+/** Memoised, so that an award renders only the card of its own class. */
 export const ClassCard = memo(function ClassCard({ classroom, accent, width }: ClassCardProps): ReactNode {
   const navigation = useNavigation();
   const { accents, textScale } = useDesignTokens();

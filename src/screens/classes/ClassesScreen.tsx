@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -28,7 +28,8 @@ const CARD_ACCENTS: AccentName[] = ['green', 'blue', 'orange', 'purple', 'teal',
 
 export function ClassesScreen(): ReactNode {
   const navigation = useNavigation();
-  const classrooms = useClassrooms();
+  // This screen stays mounted behind the board, where an award must not wait for it.
+  const classrooms = useDeferredValue(useClassrooms());
   const hasDeletedClassrooms = useDeletedClassrooms().length > 0;
   const isWideLayout = useIsWideLayout();
   const { textScale } = useDesignTokens();

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SnackbarSurface } from '@/components/award/SnackbarSurface';
@@ -12,12 +12,14 @@ import type { BoardLayout } from '../useBoardLayout';
 /** Undo, over the bottom of the tiles. In Quick award a hint keeps its space, so it never appears over a tile. */
 export function BoardSnackbar({ board, layout }: { board: BoardController; layout: BoardLayout }): ReactNode {
   const { awardControls, mode } = board;
+  // The new total is painted first.
+  const undoableAward = useDeferredValue(awardControls.undoableAward);
   const isDocked = !layout.isWide;
 
   return (
     <View style={[styles.slot, !isDocked && { marginHorizontal: layout.pagePadding }]}>
-      <UndoSnackbar awardControls={awardControls} docked={isDocked} />
-      {mode.type === 'quickAward' && !awardControls.undoableAward && (
+      <UndoSnackbar awardControls={{ ...awardControls, undoableAward }} docked={isDocked} />
+      {mode.type === 'quickAward' && !undoableAward && (
         <SnackbarSurface docked={isDocked}>
           <Icon name="flash-outline" size={20} color="onInverseSurfaceSecondary" />
           <AppText color="onInverseSurfaceSecondary" numberOfLines={2} style={styles.hint}>
