@@ -130,6 +130,14 @@ test.describe('on a wide screen', () => {
     await expect(getTile(page, 'Émile A')).toBeFocused();
   });
 
+  test('Space selects the focused tile', async ({ page }) => {
+    await getButton(page, 'Select').click();
+
+    await getTile(page, 'Ana').press('Space');
+
+    await expect(getTile(page, 'Ana')).toBeChecked();
+  });
+
   test('? lists the keys', async ({ page }) => {
     await page.keyboard.press('?');
 

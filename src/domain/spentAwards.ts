@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 
 import { getBalance } from './points';
-import type { Classroom, HistoryEntry, Redemption, Student } from './types';
+import type { Classroom, HistoryEntry, OperationInput, Redemption, Student } from './types';
 
 /** A student whose balance no longer covers an award. */
 export interface SpentAward {
@@ -39,4 +39,8 @@ export function findSpentAwards(
         points - getBalance(student),
       ),
     }));
+}
+
+export function buildRedemptionRevocation(classroom: Classroom, { id, studentId, cost }: Redemption): OperationInput {
+  return { type: 'revoke_redemption', classId: classroom.id, redemptionId: id, studentId, cost };
 }

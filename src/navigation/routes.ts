@@ -26,7 +26,7 @@ export type ClassroomParamList = {
   Rewards: ClassroomParams & { studentId?: string };
   ClassSettings: ClassroomParams;
   ClassTools: ClassroomParams;
-  Stats: ClassroomParams;
+  Stats: ClassroomParams & { range?: string };
   StudentReport: StudentParams & { range?: string };
   BoardPrint: ClassroomParams;
   Present: ClassroomParams & { layout?: string; sort?: string };

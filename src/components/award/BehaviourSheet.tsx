@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, type ComponentProps, type ReactNode } from 'react';
+import { useEffect, useRef, type ComponentProps, type ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -17,17 +17,20 @@ const MAX_SHORTCUT_DIGIT = 9;
 export interface BehaviourSheetProps extends ComponentProps<typeof Sheet> {
   classroom: Classroom;
   selectedBehaviourId?: string;
-  /** Called once at most, after `onClose`. */
+  /** Keeps the sheet open this long after a pick. */
+  closeDelayMs?: number;
+  /** Called once at most. */
   onPick: (behaviour: Behaviour) => void;
 }
 
 /** A sheet of the class's behaviours, to pick one. `children` go above them. */
 export function BehaviourSheet(props: BehaviourSheetProps): ReactNode {
-  const { classroom, selectedBehaviourId, onPick, children, ...sheetProps } = props;
+  const { classroom, selectedBehaviourId, closeDelayMs, onPick, children, ...sheetProps } = props;
   const { onClose } = sheetProps;
   const navigation = useNavigation();
   const { textScale } = useDesignTokens();
   const hasPickedRef = useRef(false);
+  const closeTimeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const behaviours = getAwardableBehaviours(classroom);
   const shortcutCount = hasKeyboardShortcuts() ? MAX_SHORTCUT_DIGIT : 0;
 
@@ -35,7 +38,8 @@ export function BehaviourSheet(props: BehaviourSheetProps): ReactNode {
     // A second press can arrive before the sheet unmounts.
     if (!behaviour || hasPickedRef.current) return;
     hasPickedRef.current = true;
-    onClose();
+    if (closeDelayMs) closeTimeoutRef.current = setTimeout(onClose, closeDelayMs);
+    else onClose();
     onPick(behaviour);
   }
 
@@ -43,6 +47,8 @@ export function BehaviourSheet(props: BehaviourSheetProps): ReactNode {
     onClose();
     navigation.navigate('Behaviours', { classId: classroom.id });
   }
+
+  useEffect(() => () => clearTimeout(closeTimeoutRef.current), []);
 
   // Here rather than in the sheet's content, which mounts later than a fast typist's digit arrives.
   useDigitKeys((digit) => pickBehaviour(behaviours[digit - 1]));

@@ -20,10 +20,10 @@ interface UndoSnackbarProps {
   docked?: boolean;
 }
 
-/** Offers Undo for 10 seconds after an award, and renders nothing otherwise. The parent positions it. */
+/** Offers Undo for 10 seconds after an award, or asks about points already spent. The parent positions it. */
 export function UndoSnackbar({ awardControls, docked }: UndoSnackbarProps): ReactNode {
-  const { undoableAward, undoLastAward, dismissUndo } = awardControls;
-  if (!undoableAward) return null;
+  const { undoableAward, undoLastAward, confirmationDialog, dismissUndo } = awardControls;
+  if (confirmationDialog || !undoableAward) return confirmationDialog;
   const { batchId, behaviour, recipients } = undoableAward;
 
   return (

@@ -8,7 +8,14 @@ import { getLocalDay } from '@/domain/localDay';
 import { updateAppearance } from '@/store/appearanceStore';
 
 import { getTileLabels, renderBoard } from '../../../test/board';
-import { buildClassroom, buildGroup, buildStudent, buildTeacher } from '../../../test/builders';
+import {
+  buildClassroom,
+  buildGroup,
+  buildRedeemOperation,
+  buildReward,
+  buildStudent,
+  buildTeacher,
+} from '../../../test/builders';
 
 const oak = buildGroup({ name: 'Oak' });
 const ana = buildStudent({ nickname: 'Ana', groupId: oak.id });
@@ -169,6 +176,20 @@ describe('Undo', () => {
     expect(getTileLabels()).toEqual(['Ana, 0 points', 'Ben, 0 points']);
   });
 
+  test('asks first when the points have been spent', async () => {
+    const { awardKindness, press, server, teacher, classroom, changeServer } = await renderBoard(
+      buildClassroom({ rewards: [buildReward({ cost: 2 })] }),
+    );
+    await awardKindness(/^Ana,/);
+    await waitFor(() => expect(server.operations).toHaveLength(1));
+    await changeServer(() => server.executeOperations(teacher.id, [buildRedeemOperation(classroom)]));
+    await screen.findByRole('button', { name: 'Ana, 0 points' });
+
+    await press('Undo');
+
+    expect(screen.getByText('Ana has already spent these points')).toBeOnTheScreen();
+  });
+
   test('is offered for 10 seconds', async () => {
     const { press } = await renderBoard();
     await press(/^Ana,/);
@@ -187,12 +208,23 @@ describe('Quick award', () => {
   test('ten fast taps give ten awards', async () => {
     const { awardKindness } = await renderBoard();
     await awardKindness('Quick award');
-    const tile = screen.getByRole('button', { name: /^Ana,/ });
+    const tile = await screen.findByRole('button', { name: /^Ana,/ });
 
     await act(async () => range(10).forEach(() => fireEvent.press(tile)));
 
     expect(getTileLabels()).toContain('Ana, 20 points');
     expect(screen.getByText('10 given')).toBeOnTheScreen();
+  });
+
+  test('a double tap on the behaviour to pin lands on its sheet, not on a tile', async () => {
+    const { press } = await renderBoard();
+    await press('Quick award');
+    const card = await screen.findByRole('button', { name: 'Kindness, 2 points' });
+
+    fireEvent.press(card);
+
+    expect(card).toBeOnTheScreen();
+    await waitFor(() => expect(card).not.toBeOnTheScreen());
   });
 
   test('ends when the teacher leaves the board', async () => {

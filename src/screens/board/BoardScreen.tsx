@@ -2,8 +2,11 @@ import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { GoalCelebration } from '@/components/goal/GoalCelebration';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import { NOT_YET_AWARDED_FILTER_ID, parseBoardFilter } from '@/domain/boardFilter';
+import { hasActiveStudents } from '@/domain/students';
+import { useBoardPreferences } from '@/hooks/useBoardPreferences';
 import type { ClassroomScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/spacing';
 
@@ -13,14 +16,12 @@ import { BoardSnackbar } from './bars/BoardSnackbar';
 import { FilterChips } from './bars/FilterChips';
 import { StatusStrip } from './bars/StatusStrip';
 import { EmptyBoard } from './EmptyBoard';
-import { GoalCelebration } from './goal/GoalCelebration';
 import { useBoardKeys } from './keyboard/useBoardKeys';
 import { BoardModals } from './sheets/BoardModals';
 import { SidePanel } from './SidePanel';
 import { TileArea, type TileAreaHandle } from './tiles/TileArea';
 import { useBoardController } from './useBoardController';
 import { useBoardLayout } from './useBoardLayout';
-import { useBoardPreferences } from './useBoardPreferences';
 import { useVisibleStudents } from './useVisibleStudents';
 
 export function BoardScreen({ classroom, route, navigation }: ClassroomScreenProps<'Board'>): ReactNode {
@@ -42,7 +43,7 @@ export function BoardScreen({ classroom, route, navigation }: ClassroomScreenPro
     refreshOrder();
   }
 
-  if (classroom.students.every((student) => student.archived)) {
+  if (!hasActiveStudents(classroom)) {
     return (
       <>
         <EmptyBoard board={board} layout={layout} />

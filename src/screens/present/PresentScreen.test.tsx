@@ -67,6 +67,15 @@ test('it shows the progress of the class goal', async () => {
   expect(screen.getByText('460 of 500 · 40 to go')).toBeOnTheScreen();
 });
 
+test('the award that reaches the goal is celebrated', async () => {
+  const goal = { name: 'Film afternoon', targetPoints: 500, progressPoints: 499, startedAt: '2020-01-01T00:00:00Z' };
+  const { classroom, sendFromOtherDevice } = await renderPresent({ goal });
+
+  await sendFromOtherDevice(buildAwardOperation(classroom));
+
+  expect(await screen.findByText('500 points, earned together')).toBeOnTheScreen();
+});
+
 test('a new award is celebrated with the teacher’s sound', async () => {
   const { classroom, services, sendFromOtherDevice } = await renderPresent();
 

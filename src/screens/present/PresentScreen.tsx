@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { Confetti } from '@/components/effects/Confetti';
+import { GoalCelebration } from '@/components/goal/GoalCelebration';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import type { Size } from '@/domain/geometry';
 import { computeFrameLayout } from '@/domain/present/frameLayout';
@@ -88,6 +89,7 @@ export function PresentScreen({ classroom, route, navigation }: ClassroomScreenP
           </View>
         </>
       )}
+      <GoalCelebration classroom={classroom} />
       <View style={styles.footer}>
         <PresentControls options={options} />
       </View>

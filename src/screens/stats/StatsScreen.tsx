@@ -7,8 +7,10 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ExportRow } from '@/components/reports/ExportRow';
 import { NOT_YET_AWARDED_FILTER_ID } from '@/domain/boardFilter';
-import type { StatsRange } from '@/domain/statsRange';
+import { parseStatsRange } from '@/domain/statsRange';
 import { hasActiveStudents } from '@/domain/students';
+import { useBoardPreferences } from '@/hooks/useBoardPreferences';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useStats } from '@/hooks/useStats';
 import type { ClassroomScreenProps } from '@/navigation/routes';
 
@@ -18,11 +20,13 @@ import { QueryStatus } from './QueryStatus';
 import { RangeControl } from './RangeControl';
 import { StatsFigures, type StatsDimension } from './StatsFigures';
 
-export function StatsScreen({ classroom, navigation }: ClassroomScreenProps<'Stats'>): ReactNode {
-  const [range, setRange] = useState<StatsRange>('this-week');
+export function StatsScreen({ classroom, route, navigation }: ClassroomScreenProps<'Stats'>): ReactNode {
+  const range = parseStatsRange(route.params.range);
   const [dimension, setDimension] = useState<StatsDimension>('day');
   const query = useStats(classroom, range);
   const classId = classroom.id;
+  const { isProjecting } = useBoardPreferences(classId);
+  const isProjected = useIsWideLayout() && isProjecting;
   const header = <ScreenHeader title="Stats" subtitle={classroom.name} />;
 
   if (!hasActiveStudents(classroom)) {
@@ -41,7 +45,7 @@ export function StatsScreen({ classroom, navigation }: ClassroomScreenProps<'Sta
 
   return (
     <Screen width="wide" header={header}>
-      <RangeControl range={range} onChange={setRange} />
+      <RangeControl range={range} onChange={(nextRange) => navigation.setParams({ range: nextRange })} />
       <QueryStatus query={query} skeletonHeights={[122, 36, 336]} />
       {query.result && (
         <StatsFigures
@@ -53,10 +57,12 @@ export function StatsScreen({ classroom, navigation }: ClassroomScreenProps<'Sta
           onStudentSelect={(studentId) => navigation.navigate('StudentReport', { classId, studentId, range })}
         />
       )}
-      <NotYetTodayCard
-        classroom={classroom}
-        onPress={() => navigation.popTo('Board', { classId, filter: NOT_YET_AWARDED_FILTER_ID })}
-      />
+      {!isProjected && (
+        <NotYetTodayCard
+          classroom={classroom}
+          onPress={() => navigation.popTo('Board', { classId, filter: NOT_YET_AWARDED_FILTER_ID })}
+        />
+      )}
       <ListGroup>
         <PrintAllReportsRow classroom={classroom} range={range} />
         <ExportRow classroom={classroom} />

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { Touchable } from '@/components/common/Touchable';
+import { getBehaviourName } from '@/domain/entityNames';
 import type { AwardBatch } from '@/domain/types';
 import { spacing } from '@/theme/spacing';
 
 import { rowStyles, type EntryRowProps } from './entryRow';
 import { EntrySummary } from './EntrySummary';
-import { getBatchTitle, getBehaviourName, getEntryStudent } from './entryText';
+import { getBatchTitle, getEntryStudent } from './entryText';
 import { RevokeControl } from './RevokeControl';
 
 interface AwardRowProps extends EntryRowProps {
@@ -23,7 +24,7 @@ interface AwardRowProps extends EntryRowProps {
 export function AwardRow(props: AwardRowProps): ReactNode {
   const { classroom, actions, caption, compact, batch, studentId, nested } = props;
   const { nickname, avatarId } = getEntryStudent(classroom, studentId);
-  const behaviourName = getBehaviourName(classroom, batch);
+  const behaviourName = getBehaviourName(classroom, batch.behaviourId);
   const isRevoked = batch.revokedStudentIds.includes(studentId);
   const awardText = `+${batch.points} ${behaviourName}`;
   const fullCaption = [

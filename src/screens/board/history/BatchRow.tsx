@@ -7,6 +7,7 @@ import { Tag } from '@/components/common/Tag';
 import { Touchable } from '@/components/common/Touchable';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import { getUnrevokedStudentIds } from '@/domain/awards';
+import { getBehaviourName } from '@/domain/entityNames';
 import { formatCount } from '@/domain/formatCount';
 import type { AwardBatch } from '@/domain/types';
 import { radius } from '@/theme/radius';
@@ -15,7 +16,7 @@ import { spacing } from '@/theme/spacing';
 import { AwardRow } from './AwardRow';
 import { rowStyles, type EntryRowProps } from './entryRow';
 import { EntrySummary } from './EntrySummary';
-import { getBatchTitle, getBehaviourName } from './entryText';
+import { getBatchTitle } from './entryText';
 
 const PREVIEW_COUNT = 3;
 /** A batch of up to this many students is listed in full. */
@@ -63,7 +64,7 @@ export function BatchRow(props: BatchRowProps): ReactNode {
   const { colors } = useDesignTokens();
   const [isExpanded, setIsExpanded] = useState(false);
   const title = getBatchTitle(classroom, batch);
-  const behaviourName = getBehaviourName(classroom, batch);
+  const behaviourName = getBehaviourName(classroom, batch.behaviourId);
   const revokedCount = batch.revokedStudentIds.length;
   const isRevoked = revokedCount === batch.studentIds.length;
   const fullCaption = [

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/common/Avatar';
 import { Icon } from '@/components/common/Icon';
 import { useDesignTokens } from '@/context/AppearanceContext';
+import { getRewardName } from '@/domain/entityNames';
 import type { Redemption } from '@/domain/types';
 import { radius } from '@/theme/radius';
 
@@ -16,7 +17,7 @@ export function RedemptionRow(props: EntryRowProps & { redemption: Redemption })
   const { classroom, actions, caption, compact, redemption } = props;
   const { colors } = useDesignTokens();
   const { nickname, avatarId } = getEntryStudent(classroom, redemption.studentId);
-  const rewardName = classroom.rewards.find(({ id }) => id === redemption.rewardId)?.name ?? 'Reward';
+  const rewardName = getRewardName(classroom, redemption.rewardId);
   const { revoked, cost } = redemption;
 
   return (

@@ -1,6 +1,4 @@
-import { uniq } from 'es-toolkit';
-
-import { formatGroupName } from '@/domain/awards';
+import { findBatchGroup, formatGroupName } from '@/domain/awards';
 import { formatCount } from '@/domain/formatCount';
 import type { AwardBatch, Classroom, Student } from '@/domain/types';
 
@@ -11,15 +9,10 @@ export function getEntryStudent(classroom: Classroom, studentId: string): Pick<S
   return classroom.students.find(({ id }) => id === studentId) ?? ERASED_STUDENT;
 }
 
-export function getBehaviourName(classroom: Classroom, batch: AwardBatch): string {
-  return classroom.behaviours.find(({ id }) => id === batch.behaviourId)?.name ?? 'Award';
-}
-
-/** "Whole class", "Oak table" or "4 students". A batch stores no group, so it is inferred from its students. */
-export function getBatchTitle(classroom: Classroom, { scope, studentIds }: AwardBatch): string {
-  if (scope === 'class') return 'Whole class';
-  if (scope === 'student') return formatCount(studentIds.length, 'student');
-  const groupIds = uniq(classroom.students.filter(({ id }) => studentIds.includes(id)).map(({ groupId }) => groupId));
-  const group = classroom.groups.find(({ id }) => groupIds.length === 1 && id === groupIds[0]);
-  return group ? formatGroupName(group) : 'Table group';
+/** "Whole class", "Oak table" or "4 students". */
+export function getBatchTitle(classroom: Classroom, batch: AwardBatch): string {
+  if (batch.scope === 'class') return 'Whole class';
+  if (batch.scope === 'student') return formatCount(batch.studentIds.length, 'student');
+  const group = findBatchGroup(classroom, batch);
+  return group ? formatGroupName(group) : 'Group';
 }

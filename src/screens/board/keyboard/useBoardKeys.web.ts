@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { flushSync } from 'react-dom';
 
 import { useShowToast } from '@/context/ToastContext';
-import { formatAward } from '@/domain/awards';
 import { findStudentByPrefix } from '@/domain/nicknameSearch';
 import { countCharacters } from '@/domain/text';
 import type { Student } from '@/domain/types';
@@ -48,10 +47,8 @@ export function useBoardKeys(board: BoardController, visibleStudents: Student[])
   }
 
   function undoLastAward(): void {
-    const award = board.awardControls.givenAwards.at(-1);
-    board.awardControls.undoLastAward();
-    // The key also reaches awards that the snackbar no longer names.
-    showToast(award ? `Taken back: ${formatAward(award.behaviour, award.recipients)}` : 'No award to undo');
+    if (board.awardControls.givenAwards.length > 0) board.awardControls.undoLastAward();
+    else showToast('No award to undo');
   }
 
   /** Returns the action of a key, or undefined to leave the key to the browser. */

@@ -12,6 +12,9 @@ import type { BoardController } from '../useBoardController';
 import { ClassroomMenuSheet } from './ClassroomMenuSheet';
 import { StudentLinks } from './StudentLinks';
 
+/** Longer than a double tap, whose second tap would otherwise award the student under the sheet. */
+const PIN_CLOSE_DELAY_MS = 350;
+
 /** Renders the sheet or dialog that `board.modal` names. */
 export function BoardModals({ board }: { board: BoardController }): ReactNode {
   const { classroom, modal, closeModal } = board;
@@ -37,6 +40,7 @@ export function BoardModals({ board }: { board: BoardController }): ReactNode {
           title="Quick award"
           subtitle="Pin a behaviour. Each tap on a student then gives it."
           selectedBehaviourId={board.pinnedBehaviour?.id}
+          closeDelayMs={PIN_CLOSE_DELAY_MS}
           onPick={board.pinBehaviour}
           onClose={closeModal}
         />

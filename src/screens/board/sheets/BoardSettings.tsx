@@ -8,14 +8,14 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import type { StudentOrder } from '@/domain/students';
+import { useBoardPreferences } from '@/hooks/useBoardPreferences';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { updateAppearance } from '@/store/appearanceStore';
 
-import { useBoardPreferences } from '../useBoardPreferences';
-
 const ORDER_OPTIONS: { value: StudentOrder; label: string }[] = [
   { value: 'name', label: 'By name' },
-  { value: 'points', label: 'By points' },
+  // The balance is the number on a tile.
+  { value: 'balance', label: 'By points' },
   { value: 'group', label: 'By group' },
 ];
 

@@ -1,5 +1,6 @@
 import type { StudentOrder } from '@/domain/students';
-import { useStoredValue } from '@/hooks/useStoredValue';
+
+import { useStoredValue } from './useStoredValue';
 
 interface BoardPreferences {
   studentOrder: StudentOrder;

@@ -6,12 +6,13 @@ import { Dialog } from '@/components/common/Dialog';
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { formatRecipients } from '@/domain/awards';
+import { getRewardName } from '@/domain/entityNames';
 import { formatCount } from '@/domain/formatCount';
 import type { SpentAward } from '@/domain/spentAwards';
-import type { Redemption, Reward } from '@/domain/types';
+import type { Classroom, Redemption } from '@/domain/types';
 
 interface SpentPointsDialogProps {
-  rewards: Reward[];
+  classroom: Classroom;
   spentAwards: SpentAward[];
   actionLabel: string;
   /** Receives the redemptions to revoke together with the award. */
@@ -20,7 +21,7 @@ interface SpentPointsDialogProps {
 }
 
 export function SpentPointsDialog(props: SpentPointsDialogProps): ReactNode {
-  const { rewards, spentAwards, actionLabel, onConfirm, onCancel } = props;
+  const { classroom, spentAwards, actionLabel, onConfirm, onCancel } = props;
   const students = spentAwards.map(({ student }) => student);
   const redemptions = spentAwards.flatMap((spentAward) => spentAward.redemptions);
   const subject = `${formatRecipients({ students, scope: 'student' })} ${students.length === 1 ? 'has' : 'have'}`;
@@ -49,7 +50,7 @@ export function SpentPointsDialog(props: SpentPointsDialogProps): ReactNode {
                 key={id}
                 bold
                 leading={<Avatar avatarId={student.avatarId} />}
-                title={rewards.find((reward) => reward.id === rewardId)?.name ?? 'Reward'}
+                title={getRewardName(classroom, rewardId)}
                 subtitle={`${student.nickname} · ${formatCount(cost, 'point')}`}
               />
             )),
