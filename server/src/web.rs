@@ -22,6 +22,8 @@ const APP_PATHS: &[&str] =
 const APP_PATH_PREFIXES: &[&str] = &["/invite", "/classes", "/tools", "/settings"];
 /// `ServeDir` answers 500 for a name that is too long for the file system.
 const MAX_PATH_BYTES: usize = 255;
+/// iOS expects JSON at this path, but the name has no extension from which `ServeDir` could tell.
+const APPLE_ASSOCIATION_PATH: &str = "/.well-known/apple-app-site-association";
 const HASHED_FILE_PREFIXES: &[&str] = &["/_expo/static/", "/assets/"];
 
 /// react-native-web writes inline styles, and printing inlines its fonts and images as `data:` URLs.
@@ -68,12 +70,16 @@ async fn apply_file_policy(request: Request, next: Next) -> Response {
     let policy = if path.starts_with("/live/") { DISPLAY_POLICY } else { APP_POLICY };
     let is_hashed = HASHED_FILE_PREFIXES.iter().any(|prefix| path.starts_with(prefix));
     let cache_control = if is_hashed { "public, max-age=31536000, immutable" } else { "no-cache" };
+    let is_apple_association = path == APPLE_ASSOCIATION_PATH;
 
     let mut response = next.run(request).await;
     if response.status().as_u16() < 400 {
         let headers = response.headers_mut();
         headers.insert(header::CONTENT_SECURITY_POLICY, HeaderValue::from_static(policy));
         headers.insert(header::CACHE_CONTROL, HeaderValue::from_static(cache_control));
+        if is_apple_association {
+            headers.insert(header::CONTENT_TYPE, HeaderValue::from_static("application/json"));
+        }
     }
     response
 }

@@ -105,3 +105,16 @@ async fn preflight_lets_another_origin_send_a_bearer_token() {
     assert_eq!(response.get_header("access-control-allow-origin"), "*");
     assert!(response.get_header("access-control-allow-headers").contains("authorization"));
 }
+
+#[tokio::test]
+async fn app_link_association_files_are_served_as_json() {
+    let (server, root) = start_web_server().await;
+    let directory = root.path().join("web/.well-known");
+    fs::create_dir(&directory).unwrap();
+
+    for name in ["apple-app-site-association", "assetlinks.json"] {
+        fs::write(directory.join(name), "{}").unwrap();
+        let response = server.client.get(&format!("/.well-known/{name}")).await;
+        assert_eq!([response.get_header("content-type"), &response.text], ["application/json", "{}"], "{name}");
+    }
+}
