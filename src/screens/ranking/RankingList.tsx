@@ -19,6 +19,7 @@ import { RankingRow } from './RankingRow';
 /** Above this text size, three names no longer fit side by side. */
 const MAX_PODIUM_TEXT_SCALE = 1.4;
 const INITIAL_ROW_COUNT = 20;
+const INITIAL_DRAW_BATCH_SIZE = 6;
 
 interface RankingListProps {
   ranking: RankingEntry[];
@@ -45,6 +46,8 @@ export function RankingList({ ranking, query }: RankingListProps): ReactNode {
     <FlashList
       ref={listRef}
       data={listedRows}
+      // By default the first screenful mounts two rows at a time, with a layout pass after each pair.
+      overrideProps={{ initialDrawBatchSize: INITIAL_DRAW_BATCH_SIZE }}
       keyExtractor={({ student }) => student.id}
       // By default the list would follow a student whose rank changes.
       maintainVisibleContentPosition={{ disabled: true }}
