@@ -11,6 +11,9 @@ import { formatCount } from '@/domain/formatCount';
 import type { GroupColour, Student } from '@/domain/types';
 import { spacing } from '@/theme/spacing';
 
+/** Applies to a card that opens, since its form lists every student. */
+const MAX_NAME_LINE_COUNT = 3;
+
 interface GroupCardProps {
   name: string;
   colour?: GroupColour;
@@ -35,7 +38,7 @@ export function GroupCard({ name, colour, students, onPress }: GroupCardProps): 
         {textScale < 1.4 && <AvatarStack showRemainder students={students} maxCount={3} size={34} />}
         {onPress && <Icon name="chevron-forward" size={18} color="outline" />}
       </View>
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="caption" color="textSecondary" numberOfLines={onPress && MAX_NAME_LINE_COUNT}>
         {students.map((student) => student.nickname).join(', ') || 'Tap to choose who sits here'}
       </AppText>
     </Card>

@@ -12,6 +12,9 @@ import type { Reward, Student } from '@/domain/types';
 
 import { RedeemingStudentCard } from './RedeemingStudentCard';
 
+/** A longer name moves to the subtitle, since a title of several lines leaves no room for the students. */
+const MAX_TITLE_NAME_LENGTH = 20;
+
 interface RedeemSheetProps {
   reward: Reward;
   students: Student[];
@@ -30,6 +33,8 @@ export function RedeemSheet({ reward, students, student, onRedeem, onClose }: Re
   const eligibleSelectedIds = selectedIds.filter((id) => eligibleIds.includes(id));
   const hasSelectedAll = eligibleSelectedIds.length === eligibleIds.length;
   const cost = formatCount(reward.cost, 'point');
+  const isNameInTitle = reward.name.length <= MAX_TITLE_NAME_LENGTH;
+  const subject = isNameInTitle ? 'It' : reward.name;
 
   const redeemReward = (): void => {
     onRedeem(recipients);
@@ -38,8 +43,10 @@ export function RedeemSheet({ reward, students, student, onRedeem, onClose }: Re
 
   return (
     <Sheet
-      title={`Redeem: ${reward.name}`}
-      subtitle={student ? `It costs ${cost} from their balance.` : `Choose one or more. It costs ${cost} each.`}
+      title={isNameInTitle ? `Redeem: ${reward.name}` : 'Redeem'}
+      subtitle={
+        student ? `${subject} costs ${cost} from their balance.` : `Choose one or more. ${subject} costs ${cost} each.`
+      }
       onClose={onClose}
       footer={
         <>

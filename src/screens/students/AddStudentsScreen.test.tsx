@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { buildClassroom } from '../../../test/builders';
 import { fillField, pressControl } from '../../../test/interactions';
@@ -114,6 +115,16 @@ test('the teacher says that each word is a student', async () => {
   await pressControl('Add 3 students');
 
   await expectNicknames(['Ana', 'Ben', 'Cleo']);
+});
+
+test('pasting several lines closes the keyboard, which would hide the preview', async () => {
+  await pasteList('');
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+
+  await fillField('Class list', 'Ana\nBen\nCleo');
+
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });
 
 test('more than 60 students are refused with the limit', async () => {

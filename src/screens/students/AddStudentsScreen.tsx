@@ -1,14 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { FieldError } from '@/components/common/FieldError';
-import { Icon } from '@/components/common/Icon';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { TextField } from '@/components/common/TextField';
 import { getCapacityError } from '@/domain/capacity';
 import { formatCount } from '@/domain/formatCount';
 import { findUnansweredQuestion, parseRoster, type RosterOptions } from '@/domain/roster';
@@ -19,8 +15,8 @@ import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useEnqueueOperations } from '@/hooks/useEnqueueOperations';
 import type { ClassroomScreenProps } from '@/navigation/routes';
 import { createId } from '@/services/ids';
-import { spacing } from '@/theme/spacing';
 
+import { RosterField } from './RosterField';
 import { RosterPreview } from './RosterPreview';
 import { RosterQuestions } from './RosterQuestions';
 import { SkippedLines } from './SkippedLines';
@@ -87,30 +83,7 @@ export function AddStudentsScreen({ classroom, navigation }: ClassroomScreenProp
         </>
       }
     >
-      <View style={styles.input}>
-        <TextField
-          multiline
-          autoFocus
-          label="Class list"
-          detail="One name on each line"
-          icon="clipboard-outline"
-          placeholder="Type names, or paste them from a register, a spreadsheet or an email"
-          autoCapitalize="words"
-          autoComplete="off"
-          autoCorrect={false}
-          spellCheck={false}
-          value={text}
-          error={roster.error}
-          onChangeText={changeText}
-          style={styles.textArea}
-        />
-        <View style={styles.note}>
-          <Icon name="shield-checkmark-outline" size={18} color="primary" />
-          <AppText variant="caption" color="textSecondary" style={styles.noteText}>
-            Surnames are dropped and never saved.
-          </AppText>
-        </View>
-      </View>
+      <RosterField text={text} error={roster.error} onChange={changeText} />
       <RosterQuestions roster={roster} onAnswer={(answer) => setOptions({ ...options, ...answer })} />
       {roster.names.length > 0 && !hasUnansweredQuestion && (
         <>
@@ -136,10 +109,3 @@ export function AddStudentsScreen({ classroom, navigation }: ClassroomScreenProp
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { gap: spacing.sm },
-  textArea: { height: 176 },
-  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.inner, paddingHorizontal: spacing.xs },
-  noteText: { flex: 1 },
-});
