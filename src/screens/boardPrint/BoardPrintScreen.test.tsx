@@ -66,7 +66,7 @@ test('Present opens in the chosen layout', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Present' }));
 
-  expect(await screen.findByText(/Oaks/)).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Oaks' })).toBeOnTheScreen();
 });
 
 test('a class without students offers to add them', async () => {

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/common/Avatar';
+import { FittedText } from '@/components/common/FittedText';
 import { Illustration } from '@/components/common/Illustration';
 import { KeyframeView } from '@/components/effects/KeyframeView';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import type { Celebration } from '@/domain/present/celebrations';
 import { radius } from '@/theme/radius';
 
-import { FittedText } from './FittedText';
 import { getBadgeWidth, TotalBadge } from './TotalBadge';
 
 const ENTRANCE = {

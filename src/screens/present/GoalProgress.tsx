@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { FittedText } from '@/components/common/FittedText';
 import { Illustration } from '@/components/common/Illustration';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { getGoalFraction, getGoalIllustration, isGoalReached } from '@/domain/goal';
 import { fitText } from '@/domain/textFit';
 import type { Goal } from '@/domain/types';
-
-import { FittedText } from './FittedText';
 
 interface GoalProgressProps {
   goal: Goal;

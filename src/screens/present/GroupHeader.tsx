@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FittedText } from '@/components/common/FittedText';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import type { Rectangle } from '@/domain/geometry';
 import type { Group } from '@/domain/types';
-
-import { FittedText } from './FittedText';
 
 /** A null `group` heads the students who are in no group. */
 export function GroupHeader({ group, frame }: { group: Group | null; frame: Rectangle }): ReactNode {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { FittedText } from '@/components/common/FittedText';
 import { Icon } from '@/components/common/Icon';
 import { Illustration } from '@/components/common/Illustration';
 import { useDesignTokens } from '@/context/AppearanceContext';
@@ -13,7 +14,6 @@ import type { Classroom } from '@/domain/types';
 import { radius } from '@/theme/radius';
 
 import { CelebrationBanner } from './CelebrationBanner';
-import { FittedText } from './FittedText';
 import { GoalProgress } from './GoalProgress';
 
 interface PresentHeaderProps {

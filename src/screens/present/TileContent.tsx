@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/common/Avatar';
+import { FittedText } from '@/components/common/FittedText';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import type { Student } from '@/domain/types';
 import { radius } from '@/theme/radius';
 
-import { FittedText } from './FittedText';
 import { getBadgeWidth, TotalBadge } from './TotalBadge';
 
 export interface TileContentProps {

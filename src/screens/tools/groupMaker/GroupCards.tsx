@@ -4,6 +4,7 @@ import { css } from 'react-native-reanimated';
 
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
+import { FittedText } from '@/components/common/FittedText';
 import { Grid } from '@/components/common/Grid';
 import { Touchable } from '@/components/common/Touchable';
 import { KeyframeView } from '@/components/effects/KeyframeView';
@@ -18,8 +19,6 @@ import {
 import { getGroupColour } from '@/domain/tools/tableGroups';
 import type { Student } from '@/domain/types';
 import { radius } from '@/theme/radius';
-
-import { FittedParagraph } from '../shared/FittedParagraph';
 
 const ENTRANCE_ANIMATION = {
   animationName: css.keyframes({ from: { transform: [{ scale: 0 }] }, to: { transform: [{ scale: 1 }] } }),
@@ -69,7 +68,7 @@ function GroupCard({ groupIndex, members, cellWidth, onAward }: GroupCardProps):
             ]}
           >
             <Avatar avatarId={student.avatarId} size={cellWidth * GROUP_PROPORTIONS.avatarSize} ringColor="surface" />
-            <FittedParagraph text={student.nickname} box={nameBox} maxFontSize={cellWidth * 0.26} />
+            <FittedText align="center" text={student.nickname} box={nameBox} maxFontSize={cellWidth * 0.26} />
           </KeyframeView>
         ))}
       </View>

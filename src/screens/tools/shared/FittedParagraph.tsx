@@ -4,7 +4,7 @@ import { AppText, type AppTextProps } from '@/components/common/AppText';
 import type { Size } from '@/domain/geometry';
 import { fitParagraph } from '@/domain/paragraphFit';
 
-/** Only a long name in a small cell shrinks this far, which reads better than a name broken inside a word. */
+/** Only a very long word in a small box shrinks this far. */
 const MIN_FONT_SIZE = 9;
 
 interface FittedParagraphProps extends Omit<AppTextProps, 'children' | 'fontSize'> {

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, type AppTextProps } from '@/components/common/AppText';
 import type { Size } from '@/domain/geometry';
 import { FITTED_LINE_HEIGHT, fitText } from '@/domain/textFit';
+
+import { AppText, type AppTextProps } from './AppText';
 
 interface FittedTextProps extends Pick<AppTextProps, 'color' | 'align' | 'bold' | 'role'> {
   text: string;
