@@ -144,6 +144,19 @@ test.describe('on a wide screen', () => {
     await expect(page.getByText('Undo the last award')).toBeVisible();
   });
 
+  test('while the board is projected, Stats does not show who has no award today', async ({ page }) => {
+    await getButton(page, 'Class menu').click();
+    await page.getByRole('switch', { name: 'Projecting this board' }).click();
+
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Stats/ })
+      .click();
+
+    await expect(page.getByText('Print all reports')).toBeVisible();
+    await expect(page.getByText(/to notice today/)).toBeHidden();
+  });
+
   test('one switch hides the activity panel and Not yet today', async ({ page }) => {
     await expect(page.getByRole('heading', { name: 'Recent activity' })).toBeVisible();
     await getButton(page, 'Class menu').click();

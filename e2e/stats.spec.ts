@@ -68,6 +68,17 @@ test('without the server, a reload shows the last figures with their time', asyn
   await expect(page.getByRole('img', { name: 'Monday 8 June: 2 points' })).toBeVisible();
 });
 
+test('the period survives a reload', async ({ page, teacher }) => {
+  const classroom = await createClassroom(teacher);
+  await openSignedIn(page, teacher, `/classes/${classroom.id}/stats`);
+  await page.getByRole('radio', { name: 'All time' }).click();
+  await page.waitForURL(/range=all-time/);
+
+  await page.reload();
+
+  await expect(page.getByRole('radio', { name: 'All time' })).toBeChecked();
+});
+
 test('the email of a report carries its figures as text', async ({ page, teacher }) => {
   const classroom = await createClassroom(teacher, { nicknames: ['Ana & Co'] });
   await teacher.sendOperations(buildPastAward(classroom, { awardedAt: MONDAY }));
