@@ -13,6 +13,7 @@ import { ExportRow } from '@/components/reports/ExportRow';
 import { RESTORE_PERIOD_DAYS } from '@/constants/limits';
 import { useShowToast } from '@/context/ToastContext';
 import { CLASSROOM_SCHEMA } from '@/domain/classroomSchemas';
+import { getOtherMembers, listMemberNames } from '@/domain/coteachers';
 import { isOwner } from '@/domain/membership';
 import { useEnqueueOperations } from '@/hooks/useEnqueueOperations';
 import { useTeacher } from '@/hooks/useTeacher';
@@ -22,15 +23,13 @@ import { ClassNameField } from './ClassNameField';
 import { GoalCard } from './GoalCard';
 
 export function ClassSettingsScreen({ classroom, navigation }: ClassroomScreenProps<'ClassSettings'>): ReactNode {
-  const { id: classId, name, members } = classroom;
+  const { id: classId, name } = classroom;
   const teacher = useTeacher();
   const enqueueOperations = useEnqueueOperations();
   const showToast = useShowToast();
   const [overlay, setOverlay] = useState<'rename' | 'goal' | 'delete' | null>(null);
-  const otherTeacherNames = members
-    .filter(({ teacherId }) => teacherId !== teacher.id)
-    .map(({ displayName }) => displayName);
-  const sharingWarning = otherTeacherNames.length > 0 ? ' Your co-teachers will lose it too.' : '';
+  const otherTeacherNames = listMemberNames(getOtherMembers([classroom], teacher.id));
+  const sharingWarning = otherTeacherNames ? ' Your co-teachers will lose it too.' : '';
   const closeOverlay = (): void => setOverlay(null);
 
   const deleteClassroom = (): void => {
@@ -52,7 +51,7 @@ export function ClassSettingsScreen({ classroom, navigation }: ClassroomScreenPr
           <ListRow
             icon="people-outline"
             title="Co-teachers"
-            subtitle={otherTeacherNames.join(', ') || 'Invite another teacher to share this class'}
+            subtitle={otherTeacherNames || 'Invite another teacher to share this class'}
             onPress={() => navigation.navigate('Coteachers', { classId })}
           />
           <ExportRow classroom={classroom} />

@@ -6,6 +6,7 @@ import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/Sheet';
 import { useDesignTokens } from '@/context/AppearanceContext';
+import { getOtherMembers, listMemberNames } from '@/domain/coteachers';
 import { formatCount } from '@/domain/formatCount';
 import { sumPoints } from '@/domain/stats';
 import type { Classroom } from '@/domain/types';
@@ -33,9 +34,7 @@ export function ClassroomMenuSheet({ classroom, onShowShortcuts, onClose }: Clas
   const teacher = useTeacher();
   const { textScale } = useDesignTokens();
   const { result: weekStats } = useStats(classroom, 'this-week');
-  const otherTeacherNames = classroom.members
-    .filter(({ teacherId }) => teacherId !== teacher.id)
-    .map(({ displayName }) => displayName);
+  const otherTeacherNames = listMemberNames(getOtherMembers([classroom], teacher.id));
 
   function openScreen(routeName: MenuRouteName): void {
     onClose();
@@ -45,7 +44,7 @@ export function ClassroomMenuSheet({ classroom, onShowShortcuts, onClose }: Clas
   return (
     <Sheet
       title={classroom.name}
-      subtitle={otherTeacherNames.length > 0 ? `Shared with ${otherTeacherNames.join(', ')}` : undefined}
+      subtitle={otherTeacherNames ? `Shared with ${otherTeacherNames}` : undefined}
       onClose={onClose}
     >
       <Grid columnCount={textScale > 1.1 ? 1 : 2}>
