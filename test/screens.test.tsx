@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { LINKING } from '@/navigation/linking';
 
@@ -34,4 +35,13 @@ test.each(listScreens(LINKING.config!.screens))('%s opens at /%s', async (name, 
   expect(await screen.findAllByRole('heading')).not.toHaveLength(0);
   expect(screen.queryByText(FAILURE_TITLES)).toBeNull();
   expect(findBareStrings(screen.root)).toEqual([]);
+});
+
+test('an https invitation link opens its screen with the code', async () => {
+  await renderApp();
+  const [, receiveLink] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+
+  await act(async () => receiveLink({ url: 'https://points.example.org/invite/ABCD2345' }));
+
+  expect(await screen.findByLabelText('Invitation code')).toHaveDisplayValue('ABCD2345');
 });

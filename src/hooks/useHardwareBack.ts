@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** While `isEnabled`, Android's Back calls `onBack` instead of leaving the screen. */
+/** While `isEnabled`, Android's Back calls `onBack` instead of leaving the screen. Not for the web. */
 export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
 
