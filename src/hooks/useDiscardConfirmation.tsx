@@ -3,6 +3,8 @@ import { useRef, useState, type ReactNode } from 'react';
 
 import { DiscardDialog } from '@/components/common/DiscardDialog';
 
+import { useUnloadWarning } from './useUnloadWarning';
+
 interface DiscardConfirmation {
   /** Render this in the screen. */
   discardDialog: ReactNode;
@@ -10,12 +12,13 @@ interface DiscardConfirmation {
   allowLeaving: () => void;
 }
 
-/** Asks before a screen with unsaved changes is left by any route: its button, a swipe or Android Back. */
+/** Asks before a screen with unsaved changes is left by its button, a swipe, Back or a reload. */
 export function useDiscardConfirmation(hasUnsavedChanges: boolean): DiscardConfirmation {
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
+  useUnloadWarning(hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     if (isLeavingAllowed.current) navigation.dispatch(data.action);
     else setBlockedAction(data.action);

@@ -1,6 +1,9 @@
-import { Formik, type FormikProps, type FormikValues } from 'formik';
+import { usePreventRemove } from '@react-navigation/native';
+import { Formik, useFormikContext, type FormikProps, type FormikValues } from 'formik';
 import { useRef, useState, type ReactNode } from 'react';
 import type { Schema } from 'yup';
+
+import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -19,6 +22,14 @@ interface FormSheetProps<Values, Output> {
   onSubmit: (output: Output) => void;
   onClose: () => void;
   children: ReactNode | ((form: FormikProps<Values>) => ReactNode);
+}
+
+/** A browser's Back and Reload act on the screen under the sheet, which would take the form with it. */
+function NavigationGuard({ onBlocked }: { onBlocked: () => void }): null {
+  const { dirty } = useFormikContext();
+  useUnloadWarning(dirty);
+  usePreventRemove(dirty, onBlocked);
+  return null;
 }
 
 /** A Formik form in a `Sheet`, which asks before it discards changes. */
@@ -64,6 +75,7 @@ export function FormSheet<Values extends FormikValues, Output>({
           }
         >
           {typeof children === 'function' ? children(form) : children}
+          <NavigationGuard onBlocked={() => setIsConfirmingDiscard(true)} />
           {isConfirmingDiscard && <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />}
         </Sheet>
       )}
