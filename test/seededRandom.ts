@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 /** The parameters of `fc.assert` that make a property test repeatable. */
-export const SEEDED_RUNS = { seed: 20270111, numRuns: 500 };
+export const PROPERTY_OPTIONS = { numRuns: 500 };
 
 /** Generates replacements for `Math.random`, whose values include the extremes 0 and just below 1. */
 export const randomSourceArbitrary = fc

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
 import { cleanupAsync } from '@testing-library/react-native/pure';
+import fc from 'fast-check';
 import { ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -31,6 +32,9 @@ jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 // By default a query notifies from a timer, which fires after the `act` scope that caused it.
 notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
+
+// Property tests try the same inputs on every run. Another seed explores others.
+fc.configureGlobal({ seed: Number(process.env.PROPERTY_SEED ?? 1) });
 
 // The first test of a file also loads the app's modules.
 jest.setTimeout(60_000);

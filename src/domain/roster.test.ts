@@ -108,6 +108,14 @@ describe('properties', () => {
     );
   });
 
+  test('a title before an email address gives no student', () => {
+    expect(parseRoster(',Mr a@example.test\t').nicknames).toEqual([]);
+  });
+
+  test('an email address that starts with an emoji gives no student', () => {
+    expect(parseRoster('🦊a@example.test').nicknames).toEqual([]);
+  });
+
   test('any text gives clean nicknames that hold no email address', () => {
     const token = fc.oneof(
       fc.constantFrom('Ana', ' ', ',', ';', '\t', '\n', '"', '(', ')', ': ', 'Name', 'Mr ', 'a@example.test'),

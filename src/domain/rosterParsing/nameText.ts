@@ -17,7 +17,7 @@ const HONORIFIC = /^(?:mr|mrs|ms|miss|mx|dr|master|mme|mlle|herr|frau|sra?)\.? /
 const NAME_SUFFIX = /^(?:jn?r|sn?r|ii|iii|iv)\.?$/i;
 /** A date, an id, an email address, a link or a username. "Ben10" and "A.J." are names. */
 const NON_NAME_WORD = /@|\p{L}{2}[._]\p{L}{2}|^\P{L}*$|^(?!\p{Lu}\p{Ll}{2,}\d{1,2}$).*\d/u;
-const EMOJI_WORD = /^\p{Extended_Pictographic}/u;
+const EMOJI_WORD = /^\p{Extended_Pictographic}[^@]*$/u;
 
 const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?';
 const DAY_OF_MONTH = '\\d{1,2}(st|nd|rd|th)?';
@@ -60,8 +60,8 @@ export function stripDecorations(cell: string): string {
 /** Returns the words of `text` that can be part of a person's name. */
 export function getNameWords(text: string): string[] {
   return text
-    .replace(HONORIFIC, '')
-    .split(/[ ,]/)
+    .split(',')
+    .flatMap((part) => part.trim().replace(HONORIFIC, '').split(' '))
     .map((word) => word.replace(/[;:*]+$|(?<=\p{L}{3})\.$/u, ''))
     .filter((word) => EMOJI_WORD.test(word) || !(NON_NAME_WORD.test(word) || NAME_SUFFIX.test(word)));
 }

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 
-import { randomSourceArbitrary, SEEDED_RUNS } from '../../../test/seededRandom';
+import { randomSourceArbitrary, PROPERTY_OPTIONS } from '../../../test/seededRandom';
 import { describeGroupSizes, makeGroups } from './groupMaker';
 
 const buildIds = (count) => range(count).map((index) => `student-${index}`);
@@ -24,7 +24,7 @@ test('every student is in exactly one group', () => {
     fc.property(studentCountArbitrary, groupingArbitrary, randomSourceArbitrary, (count, grouping, random) => {
       expect(makeGroups(buildIds(count), grouping, random).flat().sort()).toEqual(buildIds(count).sort());
     }),
-    SEEDED_RUNS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -35,7 +35,7 @@ test('group sizes differ by at most one', () => {
 
       expect(Math.max(...sizes) - Math.min(...sizes)).toBeLessThanOrEqual(1);
     }),
-    SEEDED_RUNS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -44,7 +44,7 @@ test('grouping by size leaves nobody alone', () => {
     fc.property(fc.integer({ min: 2, max: 60 }), valueArbitrary, (count, value) => {
       expect(Math.min(...getSizes(count, { mode: 'size', value }))).toBeGreaterThan(1);
     }),
-    SEEDED_RUNS,
+    PROPERTY_OPTIONS,
   );
 });
 

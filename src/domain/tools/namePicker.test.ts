@@ -1,7 +1,7 @@
 import { chunk, range, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 
-import { randomSourceArbitrary, SEEDED_RUNS } from '../../../test/seededRandom';
+import { randomSourceArbitrary, PROPERTY_OPTIONS } from '../../../test/seededRandom';
 import { INITIAL_PICKER_ROUND, pickStudent, resetRound } from './namePicker';
 
 const buildIds = (count) => range(count).map((index) => `student-${index}`);
@@ -23,7 +23,7 @@ test('every round picks each student exactly once', () => {
       for (const roundIds of chunk(pickedIds, studentIds.length))
         expect(new Set(roundIds)).toEqual(new Set(studentIds));
     }),
-    SEEDED_RUNS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -34,7 +34,7 @@ test('a new round does not open with the last name', () => {
 
       expect(pickedIds.at(-1)).not.toBe(pickedIds.at(-2));
     }),
-    SEEDED_RUNS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -45,7 +45,7 @@ test('a reset round does not open with the last name', () => {
 
       expect(pickStudent(resetRound(round), studentIds, random).lastPickedId).not.toBe(round.lastPickedId);
     }),
-    SEEDED_RUNS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -59,7 +59,7 @@ describe('with attendance changing between picks', () => {
           expect(attendances[index]).toContain(pickedId),
         );
       }),
-      SEEDED_RUNS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -73,7 +73,7 @@ describe('with attendance changing between picks', () => {
           expect(roundIds).toEqual(uniq(roundIds));
         });
       }),
-      SEEDED_RUNS,
+      PROPERTY_OPTIONS,
     );
   });
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { randomSourceArbitrary, SEEDED_RUNS } from '../../../test/seededRandom';
+import { randomSourceArbitrary, PROPERTY_OPTIONS } from '../../../test/seededRandom';
 import { planSpin } from './wheel';
 
 const rotationArbitrary = fc.double({ min: 0, max: 1_000_000, noNaN: true });
@@ -17,7 +17,7 @@ test('the wheel stops with the pointer well inside the winning segment', () => {
     fc.property(rotationArbitrary, itemCountArbitrary, randomSourceArbitrary, (rotation, itemCount, random) => {
       expect(getPointerOffset(planSpin(rotation, itemCount, random), itemCount)).toBeLessThan(0.31);
     }),
-    SEEDED_RUNS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -26,7 +26,7 @@ test('every spin turns forwards several times', () => {
     fc.property(rotationArbitrary, itemCountArbitrary, randomSourceArbitrary, (rotation, itemCount, random) => {
       expect(planSpin(rotation, itemCount, random).finalRotation - rotation).toBeGreaterThan(4 * 360);
     }),
-    SEEDED_RUNS,
+    PROPERTY_OPTIONS,
   );
 });
 
