@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-/** The parameters of `fc.assert` that make a property test repeatable. */
 export const PROPERTY_OPTIONS = { numRuns: 500 };
 
 /** Generates replacements for `Math.random`, whose values include the extremes 0 and just below 1. */

@@ -10,7 +10,7 @@ import { InvitationScreen } from '@/screens/coteaching/InvitationScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 
 import { CLASSROOM_SCREENS } from './classroomScreens';
-import { RootLayout } from './RootLayout';
+import { NavigatorFrame } from './NavigatorFrame';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { TEACHER_SCREENS } from './teacherScreens';
@@ -29,7 +29,7 @@ export function RootNavigator(): ReactNode {
         fullScreenGestureEnabled: false,
         animation: reducedMotion ? 'none' : 'default',
       }}
-      layout={({ state, children }) => <RootLayout state={state}>{children}</RootLayout>}
+      layout={({ state, children }) => <NavigatorFrame state={state}>{children}</NavigatorFrame>}
     >
       {isSignedOut ? (
         <>

@@ -20,7 +20,7 @@ import { useProgressiveList } from '@/hooks/useProgressiveList';
 import type { AccentName } from '@/theme/accents';
 import { spacing } from '@/theme/spacing';
 
-import { ClassCard } from './ClassCard';
+import { ClassroomCard } from './ClassroomCard';
 
 const MIN_CARD_WIDTH = 340;
 const INITIAL_ROW_COUNT = 5;
@@ -77,7 +77,7 @@ export function ClassesScreen(): ReactNode {
         <>
           <Grid columnCount={columnCount} gap={spacing.md}>
             {renderedClassrooms.map((classroom, index) => (
-              <ClassCard
+              <ClassroomCard
                 key={classroom.id}
                 classroom={classroom}
                 accent={CARD_ACCENTS[index % CARD_ACCENTS.length] ?? 'green'}

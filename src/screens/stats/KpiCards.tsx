@@ -17,14 +17,14 @@ import { spacing } from '@/theme/spacing';
 const MIN_CARD_WIDTH = 150;
 const MAX_LARGE_VALUE = 999;
 
-interface KpiCardProps {
+interface MetricCardProps {
   icon: ReactNode;
   value: number;
   title: string;
   caption: string;
 }
 
-function KpiCard({ icon, value, title, caption }: KpiCardProps): ReactNode {
+function MetricCard({ icon, value, title, caption }: MetricCardProps): ReactNode {
   return (
     <Card accessible role="group" aria-label={`${title}: ${value}. ${caption}`} style={styles.card}>
       <View style={styles.valueRow}>
@@ -52,7 +52,7 @@ export function KpiCards({ points, comparison, topBehaviour }: KpiCardsProps): R
 
   return (
     <Grid columnCount={columnCount}>
-      <KpiCard
+      <MetricCard
         icon={
           <View style={[styles.pointsTile, { backgroundColor: colors.pointsContainer }]}>
             <Icon name="star" size={22} color="onPointsContainer" />
@@ -62,7 +62,7 @@ export function KpiCards({ points, comparison, topBehaviour }: KpiCardsProps): R
         title="Points earned"
         caption={comparison}
       />
-      <KpiCard
+      <MetricCard
         icon={<IconTile name={name} accent={accent} />}
         value={topBehaviour.points}
         title={`For ${topBehaviour.behaviour.name}`}

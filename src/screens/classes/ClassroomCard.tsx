@@ -25,7 +25,7 @@ const ROOMY_WIDTH = 350;
 const STACKED_TEXT_SCALE = 1.4;
 const MAX_SHORT_NAME_LENGTH = 12;
 
-interface ClassCardProps {
+interface ClassroomCardProps {
   classroom: Classroom;
   accent: AccentName;
   width: number;
@@ -39,7 +39,7 @@ function describeSharing(classroom: Classroom, teacherId: string): string | unde
 }
 
 /** Memoised, so that an award renders only the card of its own class. */
-export const ClassCard = memo(function ClassCard({ classroom, accent, width }: ClassCardProps): ReactNode {
+export const ClassroomCard = memo(function ClassroomCard({ classroom, accent, width }: ClassroomCardProps): ReactNode {
   const navigation = useNavigation();
   const { accents, textScale } = useDesignTokens();
   const students = classroom.students.filter((student) => !student.archived);

@@ -13,7 +13,7 @@ import { getActiveLocation } from './activeLocation';
 import { Sidebar } from './Sidebar';
 
 /** What surrounds every screen: the sidebar, and the overlays that outlive a screen. */
-export function RootLayout({ state, children }: PropsWithChildren<{ state: NavigationState }>): ReactNode {
+export function NavigatorFrame({ state, children }: PropsWithChildren<{ state: NavigationState }>): ReactNode {
   const { status } = useSession();
   const isWideLayout = useIsWideLayout();
   const isSignedIn = status !== 'signedOut';
