@@ -23,8 +23,9 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     // These three walk through the same screens. `captureScreen` does each project's job on them.
-    { name: 'accessibility', ...SCREEN_FILES },
     { name: 'screenshots', ...SCREEN_FILES },
     { name: 'screenshots-large-text', ...SCREEN_FILES },
+    // axe-core needs timers, which a paused clock stops.
+    { name: 'accessibility', ...SCREEN_FILES, grepInvert: /@pausedClock/ },
   ],
 });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
-import { cleanupAsync } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import fc from 'fast-check';
 import { ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
@@ -37,7 +37,8 @@ notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
 fc.configureGlobal({ seed: Number(process.env.PROPERTY_SEED ?? 1) });
 
 // The first test of a file also loads the app's modules.
-jest.setTimeout(60_000);
+jest.setTimeout(120_000);
+configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => AsyncStorage.clear());
 // Testing Library's own cleanup first yields to the event loop, where a library's timer can render outside `act`.

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { ReceivedMail } from '../../dev/mail/smtpSink';
 import { getButton } from './board';
-import type { TestServer } from './testServer';
+import type { TestServer } from '../../dev/testServer';
 
 export function getMailLink(mail: ReceivedMail) {
   return /https?:\/\/\S+/.exec(mail.text)![0];

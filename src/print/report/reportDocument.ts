@@ -20,7 +20,7 @@ const AVATAR_SIZE = 128;
 const MAX_NOTE_LINE_COUNT = 16;
 const GREETING_BOX = { width: 520, height: 60, maxFontSize: 48 };
 
-const KPI_STYLES = {
+const METRIC_STYLES = {
   earned: { icon: 'star', color: LIGHT_COLORS.onPointsContainer, fill: LIGHT_COLORS.pointsContainer },
   total: { icon: 'trophy', color: LIGHT_ACCENTS.purple.strong, fill: LIGHT_ACCENTS.purple.tint },
   spent: { icon: 'gift', color: LIGHT_ACCENTS.purple.strong, fill: LIGHT_ACCENTS.purple.tint },
@@ -36,27 +36,29 @@ interface ReportDocumentOptions {
   assets: PrintAssets;
 }
 
-function renderKpi(kind: keyof typeof KPI_STYLES, label: string, value: number): Html {
-  const { icon, color, fill } = KPI_STYLES[kind];
-  return html`<div class="kpi">
-    <div class="kpi-icon" style="background: ${fill}">${renderIcon(icon, color)}</div>
+function renderMetric(kind: keyof typeof METRIC_STYLES, label: string, value: number): Html {
+  const { icon, color, fill } = METRIC_STYLES[kind];
+  return html`<div class="metric">
+    <div class="metric-icon" style="background: ${fill}">${renderIcon(icon, color)}</div>
     <div>
-      <div class="number kpi-value">${value}</div>
+      <div class="number metric-value">${value}</div>
       <div class="secondary">${label}</div>
     </div>
   </div>`;
 }
 
 /** The first figure is always the sum of the charts beneath it. */
-function renderKpis({ student, range, points }: ReportContent): Html {
-  const earnedKpis =
+function renderMetrics({ student, range, points }: ReportContent): Html {
+  const earnedMetrics =
     range === 'all-time'
-      ? [renderKpi('earned', 'Points earned', points), renderKpi('spent', 'Spent', student.spentPoints)]
+      ? [renderMetric('earned', 'Points earned', points), renderMetric('spent', 'Spent', student.spentPoints)]
       : [
-          renderKpi('earned', STATS_RANGES[range].label, points),
-          renderKpi('total', 'Earned so far', student.earnedPoints),
+          renderMetric('earned', STATS_RANGES[range].label, points),
+          renderMetric('total', 'Earned so far', student.earnedPoints),
         ];
-  return html`<div class="kpis">${earnedKpis}${renderKpi('balance', 'Left to spend', getBalance(student))}</div>`;
+  return html`<div class="metrics">
+    ${earnedMetrics}${renderMetric('balance', 'Left to spend', getBalance(student))}
+  </div>`;
 }
 
 function renderGreeting({ student, classAndGroup, behaviourTotals: [topBehaviour] }: ReportContent): Html {
@@ -79,7 +81,7 @@ function renderPage(content: ReportContent, { teacherName, today }: ReportDocume
       <b class="brand">${renderImage('logo')}Tallywood</b>
       <span class="secondary">Student report · ${formatDateRange(content.chart.dateRange)}</span>
     </header>
-    ${renderGreeting(content)} ${renderKpis(content)}
+    ${renderGreeting(content)} ${renderMetrics(content)}
     <div class="sections">${renderSections(content)}</div>
     <section class="note">
       <h2>A note from your teacher</h2>

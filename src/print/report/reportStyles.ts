@@ -15,10 +15,10 @@ export const REPORT_STYLES = `
   .praise { margin: 2px 0 4px; font-size: ${title.fontSize}px; }
   .praise b { color: var(--primary); }
 
-  .kpis { display: flex; gap: 16px; }
-  .kpi { flex: 1; display: flex; align-items: center; gap: 12px; padding: 12px 16px; border: 1px solid var(--border); border-radius: 20px; }
-  .kpi-icon { flex: none; display: flex; align-items: center; justify-content: center; width: 44px; height: 44px; border-radius: 14px; font-size: 24px; }
-  .kpi-value { font-size: ${display.fontSize}px; line-height: 1.1; }
+  .metrics { display: flex; gap: 16px; }
+  .metric { flex: 1; display: flex; align-items: center; gap: 12px; padding: 12px 16px; border: 1px solid var(--border); border-radius: 20px; }
+  .metric-icon { flex: none; display: flex; align-items: center; justify-content: center; width: 44px; height: 44px; border-radius: 14px; font-size: 24px; }
+  .metric-value { font-size: ${display.fontSize}px; line-height: 1.1; }
 
   .sections { display: grid; grid-template-columns: 1fr 1fr; gap: 20px 40px; margin: 24px 0 16px; }
   h2 { margin-bottom: 8px; font-size: ${title.fontSize}px; }

@@ -21,7 +21,7 @@ import { spacing } from '@/theme/spacing';
 
 import { BehaviourBars } from './BehaviourBars';
 import { ChartCard } from './ChartCard';
-import { KpiCards } from './KpiCards';
+import { MetricCards } from './MetricCards';
 import { StudentTotals } from './StudentTotals';
 import { TitledCard } from './TitledCard';
 
@@ -83,7 +83,7 @@ export function StatsFigures(props: StatsFiguresProps): ReactNode {
   return (
     <>
       {topBehaviour && (
-        <KpiCards
+        <MetricCards
           points={points}
           comparison={describeComparison({ range, points, previousPoints, from: chart.dateRange.from })}
           topBehaviour={topBehaviour}

@@ -10,8 +10,8 @@ import { radius } from '@/theme/radius';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/spacing';
 import { TYPOGRAPHY } from '@/theme/typography';
 
-import { useHighlightColor } from '../shared/useHighlightColor';
-import { useToolRoute } from '../shared/useToolRoute';
+import { useHighlightColor } from '../common/useHighlightColor';
+import { useToolRoute } from '../common/useToolRoute';
 
 const MIN_WINDOW_HEIGHT_FOR_LARGE_BUTTONS = 700;
 

@@ -6,7 +6,7 @@ import type { Size } from '@/domain/geometry';
 import { DIGIT_WIDTH } from '@/domain/textFit';
 import { SILHOUETTE_FOREST } from '@/theme/sceneColors';
 
-import { Forest } from '../shared/Forest';
+import { Forest } from '../common/Forest';
 import { ProgressRing } from './ProgressRing';
 import { ProgressTrack } from './ProgressTrack';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/common/Avatar';
 import { radius } from '@/theme/radius';
 
-import { useHighlightColor } from '../shared/useHighlightColor';
+import { useHighlightColor } from '../common/useHighlightColor';
 
 interface ProgressMarkerProps {
   avatarId: string;

@@ -6,7 +6,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import { getPolarPoint } from '@/domain/tools/polarGeometry';
 
-import { useHighlightColor } from '../shared/useHighlightColor';
+import { useHighlightColor } from '../common/useHighlightColor';
 import { ProgressMarker } from './ProgressMarker';
 
 // Lengths are in a view box of 360 by 360, which leaves room for the marker outside the ring.

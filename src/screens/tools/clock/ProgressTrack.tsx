@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import { radius } from '@/theme/radius';
 
-import { useHighlightColor } from '../shared/useHighlightColor';
+import { useHighlightColor } from '../common/useHighlightColor';
 import { ProgressMarker } from './ProgressMarker';
 
 interface ProgressTrackProps {

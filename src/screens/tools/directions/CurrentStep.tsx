@@ -11,9 +11,9 @@ import type { Size } from '@/domain/geometry';
 import { radius } from '@/theme/radius';
 import { NIGHT_FOREST } from '@/theme/sceneColors';
 
-import { FittedParagraph } from '../shared/FittedParagraph';
-import { Forest } from '../shared/Forest';
-import { useHighlightColor } from '../shared/useHighlightColor';
+import { FittedParagraph } from '../common/FittedParagraph';
+import { Forest } from '../common/Forest';
+import { useHighlightColor } from '../common/useHighlightColor';
 
 interface CurrentStepProps {
   size: Size;

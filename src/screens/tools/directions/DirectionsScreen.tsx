@@ -6,7 +6,7 @@ import { usePlaySound } from '@/hooks/usePlaySound';
 import { announceMessage } from '@/services/screenReader';
 
 import { EditableListTool, type ListToolProps } from '../lists/EditableListTool';
-import { ToolLayout } from '../shared/ToolLayout';
+import { ToolLayout } from '../common/ToolLayout';
 import { DirectionsScene } from './DirectionsScene';
 
 function Directions({ items: steps, onEdit }: ListToolProps): ReactNode {

@@ -6,10 +6,10 @@ import { ButtonRow } from '@/components/common/ButtonRow';
 import { formatCount } from '@/domain/formatCount';
 import type { Size } from '@/domain/geometry';
 
-import { StudentsGate, type StudentToolProps } from '../shared/StudentsGate';
-import { ToolLayout } from '../shared/ToolLayout';
-import { useToolAward } from '../shared/useToolAward';
-import { useToolRoute } from '../shared/useToolRoute';
+import { StudentsGate, type StudentToolProps } from '../common/StudentsGate';
+import { ToolLayout } from '../common/ToolLayout';
+import { useToolAward } from '../common/useToolAward';
+import { useToolRoute } from '../common/useToolRoute';
 import { GroupCards } from './GroupCards';
 import { GroupingControls } from './GroupingControls';
 import { GroupPreview } from './GroupPreview';

@@ -10,7 +10,7 @@ import type { Student } from '@/domain/types';
 import { radius } from '@/theme/radius';
 import { NIGHT_FOREST } from '@/theme/sceneColors';
 
-import { Forest } from '../shared/Forest';
+import { Forest } from '../common/Forest';
 
 interface GroupPreviewProps {
   size: Size;

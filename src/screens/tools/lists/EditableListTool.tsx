@@ -6,8 +6,8 @@ import { formatCount } from '@/domain/formatCount';
 import { getToolItems } from '@/domain/tools/toolLists';
 import type { Classroom, ToolListKind } from '@/domain/types';
 
-import { ClassroomGate } from '../shared/ClassroomGate';
-import { ToolMessage } from '../shared/ToolMessage';
+import { ClassroomGate } from '../common/ClassroomGate';
+import { ToolMessage } from '../common/ToolMessage';
 import { ListEditor } from './ListEditor';
 import { LIST_WORDING } from './listWording';
 

@@ -4,10 +4,10 @@ import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { useDesignTokens } from '@/context/AppearanceContext';
 
-import { StudentsGate, type StudentToolProps } from '../shared/StudentsGate';
-import { ToolLayout } from '../shared/ToolLayout';
-import { useToolAward } from '../shared/useToolAward';
-import { useToolRoute } from '../shared/useToolRoute';
+import { StudentsGate, type StudentToolProps } from '../common/StudentsGate';
+import { ToolLayout } from '../common/ToolLayout';
+import { useToolAward } from '../common/useToolAward';
+import { useToolRoute } from '../common/useToolRoute';
 import { PickerScene } from './PickerScene';
 import { RoundProgress } from './RoundProgress';
 import { useNamePicker } from './useNamePicker';

@@ -8,7 +8,7 @@ import type { Rectangle, Size } from '@/domain/geometry';
 import type { Student } from '@/domain/types';
 import { radius } from '@/theme/radius';
 
-import { FittedParagraph } from '../shared/FittedParagraph';
+import { FittedParagraph } from '../common/FittedParagraph';
 import { Portrait } from './Portrait';
 import { Rays } from './Rays';
 

@@ -10,7 +10,7 @@ import { shuffleItems } from '@/domain/tools/random';
 import type { Student } from '@/domain/types';
 import { radius } from '@/theme/radius';
 
-import { useHighlightColor } from '../shared/useHighlightColor';
+import { useHighlightColor } from '../common/useHighlightColor';
 
 const SHUFFLE_INTERVAL_MS = 120;
 const ENTRANCE_ANIMATION = {

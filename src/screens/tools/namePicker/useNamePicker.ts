@@ -6,7 +6,7 @@ import { usePlaySound } from '@/hooks/usePlaySound';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { announceMessage } from '@/services/screenReader';
 
-import { useDelayedReveal } from '../shared/useDelayedReveal';
+import { useDelayedReveal } from '../common/useDelayedReveal';
 
 const SHUFFLE_DURATION_MS = 1400;
 

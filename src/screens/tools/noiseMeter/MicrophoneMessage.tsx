@@ -4,7 +4,7 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { useServices } from '@/context/ServicesContext';
 
-import { ToolMessage } from '../shared/ToolMessage';
+import { ToolMessage } from '../common/ToolMessage';
 import type { MicrophoneFailure } from './useNoiseMonitor';
 
 const PURPOSE = 'The noise meter only measures how loud the room is.';

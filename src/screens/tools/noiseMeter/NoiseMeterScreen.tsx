@@ -6,9 +6,9 @@ import { useShowToast } from '@/context/ToastContext';
 import { calibrateThreshold, DEFAULT_THRESHOLD_DB } from '@/domain/tools/noiseLevel';
 import { useStoredValue } from '@/hooks/useStoredValue';
 
-import { AccessGate } from '../shared/AccessGate';
-import { ToolLayout } from '../shared/ToolLayout';
-import { useToolRoute } from '../shared/useToolRoute';
+import { AccessGate } from '../common/AccessGate';
+import { ToolLayout } from '../common/ToolLayout';
+import { useToolRoute } from '../common/useToolRoute';
 import { MicrophoneMessage } from './MicrophoneMessage';
 import { NoiseScene } from './NoiseScene';
 import { ThresholdCard } from './ThresholdCard';

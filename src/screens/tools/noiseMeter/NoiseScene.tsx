@@ -12,7 +12,7 @@ import type { NoiseZone } from '@/domain/tools/noiseMonitor';
 import { radius } from '@/theme/radius';
 import { DAY_FOREST, NIGHT_FOREST, SCENE_COLORS } from '@/theme/sceneColors';
 
-import { Forest } from '../shared/Forest';
+import { Forest } from '../common/Forest';
 import { NightSky } from './NightSky';
 
 const SCENES: Record<NoiseZone | 'off', { title: string; message: string; illustration: IllustrationName }> = {

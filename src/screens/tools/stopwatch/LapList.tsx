@@ -8,7 +8,7 @@ import type { Lap } from '@/domain/tools/stopwatch';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
 
-import { useHighlightColor } from '../shared/useHighlightColor';
+import { useHighlightColor } from '../common/useHighlightColor';
 
 /** Three and a half rows. The height is fixed, so that a new lap does not resize the stage. */
 const LIST_HEIGHT = 136;

@@ -4,8 +4,8 @@ import { addLap, getLaps, INITIAL_STOPWATCH, MAX_LAP_COUNT, toggleStopwatch } fr
 import { useStoredValue } from '@/hooks/useStoredValue';
 
 import { ClockControls } from '../clock/ClockControls';
-import { AccessGate } from '../shared/AccessGate';
-import { ToolLayout } from '../shared/ToolLayout';
+import { AccessGate } from '../common/AccessGate';
+import { ToolLayout } from '../common/ToolLayout';
 import { LapList } from './LapList';
 import { StopwatchFace } from './StopwatchFace';
 

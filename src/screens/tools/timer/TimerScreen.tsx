@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { addMinute, createTimer, type Timer } from '@/domain/tools/timer';
 
 import { ClockControls } from '../clock/ClockControls';
-import { AccessGate } from '../shared/AccessGate';
-import { ToolLayout } from '../shared/ToolLayout';
+import { AccessGate } from '../common/AccessGate';
+import { ToolLayout } from '../common/ToolLayout';
 import { TimerFace } from './TimerFace';
 import { TimerPresets } from './TimerPresets';
 import { useTimer } from './useTimer';

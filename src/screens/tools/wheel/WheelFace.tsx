@@ -10,7 +10,7 @@ import { getSegmentAngle } from '@/domain/tools/wheel';
 import type { AccentName } from '@/theme/accents';
 import { SCENE_COLORS } from '@/theme/sceneColors';
 
-import { useHighlightColor } from '../shared/useHighlightColor';
+import { useHighlightColor } from '../common/useHighlightColor';
 import { RadialLabel, UprightLabel } from './wheelLabels';
 
 const SEGMENT_ACCENTS: AccentName[] = ['green', 'blue', 'pink', 'teal', 'orange', 'purple'];

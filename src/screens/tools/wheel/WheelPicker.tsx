@@ -5,8 +5,8 @@ import { ButtonRow } from '@/components/common/ButtonRow';
 import { MIN_WHEEL_ITEM_COUNT } from '@/domain/tools/wheel';
 
 import { EditableListTool, type ListToolProps } from '../lists/EditableListTool';
-import { ToolLayout } from '../shared/ToolLayout';
-import { useToolRoute } from '../shared/useToolRoute';
+import { ToolLayout } from '../common/ToolLayout';
+import { useToolRoute } from '../common/useToolRoute';
 import { useWheelSpin } from './useWheelSpin';
 import { WheelScene, type WheelWording } from './WheelScene';
 

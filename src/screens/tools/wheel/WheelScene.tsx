@@ -6,7 +6,7 @@ import { Confetti } from '@/components/effects/Confetti';
 import type { Size } from '@/domain/geometry';
 import { spacing } from '@/theme/spacing';
 
-import { FittedParagraph } from '../shared/FittedParagraph';
+import { FittedParagraph } from '../common/FittedParagraph';
 import type { WheelSpin } from './useWheelSpin';
 import { Wheel, WHEEL_HEIGHT_RATIO } from './Wheel';
 

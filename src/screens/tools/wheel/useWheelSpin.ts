@@ -6,7 +6,7 @@ import { planSpin, type Spin } from '@/domain/tools/wheel';
 import { usePlaySound } from '@/hooks/usePlaySound';
 import { announceMessage } from '@/services/screenReader';
 
-import { useDelayedReveal } from '../shared/useDelayedReveal';
+import { useDelayedReveal } from '../common/useDelayedReveal';
 
 const SPIN_DURATION_MS = 4200;
 

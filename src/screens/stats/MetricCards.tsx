@@ -39,13 +39,13 @@ function MetricCard({ icon, value, title, caption }: MetricCardProps): ReactNode
   );
 }
 
-interface KpiCardsProps {
+interface MetricCardsProps {
   points: number;
   comparison: string;
   topBehaviour: BehaviourTotal;
 }
 
-export function KpiCards({ points, comparison, topBehaviour }: KpiCardsProps): ReactNode {
+export function MetricCards({ points, comparison, topBehaviour }: MetricCardsProps): ReactNode {
   const { colors, textScale } = useDesignTokens();
   const columnCount = useContentWidth('wide') >= 2 * MIN_CARD_WIDTH * textScale ? 2 : 1;
   const { name, accent } = getCatalogueIcon(topBehaviour.behaviour.icon);
