@@ -24,7 +24,8 @@ export interface ServerProcess {
 /** Starts the server with the development billing settings, and resolves once it is healthy. */
 export async function startServer(options: ServerOptions): Promise<ServerProcess> {
   const child = spawn(options.binaryPath, {
-    stdio: ['ignore', 'inherit', 'inherit'],
+    // The log goes to stderr, which keeps it out of the benchmark's tables.
+    stdio: ['ignore', process.stderr.fd, process.stderr.fd],
     env: {
       LOG_LEVEL: 'warn',
       ...process.env,
