@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import type { ReceivedMail } from '../../dev/mail/smtpSink';
-import { getButton } from './board';
 import type { TestServer } from '../../dev/testServer';
+import { getButton } from './board';
 
 export function getMailLink(mail: ReceivedMail) {
   return /https?:\/\/\S+/.exec(mail.text)![0];

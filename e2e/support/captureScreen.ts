@@ -100,6 +100,8 @@ export const test = base.extend<{ captureScreen: (name: string, variants?: Varia
       }
       if (!isAccessibilityCheck) await writeContactSheet(screenshots, `${directory}/${name}.png`);
       await applyVariant(page, session, 'phone');
+      // A click during the resize can miss a control that the safe area is still moving.
+      await takeSettledScreenshot(page);
     });
   },
 });

@@ -20,13 +20,13 @@ interface AwardSheetHeaderProps {
 
 /** The header of the award sheet for one student. */
 export function AwardSheetHeader({ student, group }: AwardSheetHeaderProps): ReactNode {
-  const { accents, textScale } = useDesignTokens();
+  const { accents } = useDesignTokens();
   const isShortName = countCharacters(student.nickname) <= MAX_HEADLINE_LENGTH;
 
   return (
     <View style={styles.header}>
       <Avatar avatarId={student.avatarId} size={72} />
-      <View style={[styles.details, textScale > 1.2 && styles.stacked]}>
+      <View style={styles.details}>
         <View style={styles.titles}>
           <AppText role="heading" aria-level={1} variant={isShortName ? 'headline' : 'title'}>
             {student.nickname}
@@ -53,10 +53,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    // The totals move under a long nickname, which would otherwise break mid-word.
+    flexWrap: 'wrap',
     gap: spacing.sm,
     paddingRight: spacing.xs,
   },
-  stacked: { flexWrap: 'wrap' },
   titles: { flexShrink: 1 },
   group: { flexDirection: 'row', alignItems: 'center', gap: spacing.inner },
   dot: { width: 10, height: 10, borderRadius: radius.pill },
