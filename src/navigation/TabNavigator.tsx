@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { ClassesScreen } from '@/screens/classes/ClassesScreen';
@@ -10,6 +12,9 @@ import { ToolsScreen } from '@/screens/tools/ToolsScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
+
+// Otherwise a browser keeps painting the inactive tabs, and the Tab key reaches their controls.
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
