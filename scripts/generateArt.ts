@@ -1,8 +1,8 @@
-/** Renders the bitmaps that derive from the SVG art: app icons, the splash image and the grey avatars. */
+/** Renders the bitmaps that derive from the SVG art: app icons, the splash image and the small and grey avatars. */
 import { mkdir } from 'node:fs/promises';
 import sharp, { type Sharp } from 'sharp';
 
-import { CREATURES } from '../src/constants/avatars';
+import { AVATAR_BITMAP_PIXELS, CREATURES } from '../src/constants/avatars';
 
 const TRANSPARENT = { r: 0, g: 0, b: 0, alpha: 0 };
 const APP_ICON_PATH = 'assets/brand/app-icon.svg';
@@ -38,11 +38,13 @@ async function generateArt(): Promise<void> {
   await renderSvg(LOGO_PATH, 96).toFile('assets/icons/favicon.png');
   await renderSvg(APP_ICON_PATH, 512).toFile('public/icon-512.png');
 
-  // iOS has no greyscale filter for views.
+  await mkdir('assets/avatars/small', { recursive: true });
   await mkdir('assets/avatars/grey', { recursive: true });
   for (const creature of CREATURES) {
-    const image = renderSvg(`assets/avatars/${creature}.svg`, 192).greyscale().png({ palette: true });
-    await image.toFile(`assets/avatars/grey/${creature}.png`);
+    const image = renderSvg(`assets/avatars/${creature}.svg`, AVATAR_BITMAP_PIXELS).png({ palette: true });
+    await image.toFile(`assets/avatars/small/${creature}.png`);
+    // iOS has no greyscale filter for views.
+    await image.greyscale().toFile(`assets/avatars/grey/${creature}.png`);
   }
 }
 

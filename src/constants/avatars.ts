@@ -28,3 +28,6 @@ export const CREATURES = [
 export type Creature = (typeof CREATURES)[number];
 
 export const AVATAR_COLOUR_NAMES = ['peach', 'green', 'blue', 'pink', 'lilac', 'yellow'] as const;
+
+/** The width of the small and the grey avatar images. */
+export const AVATAR_BITMAP_PIXELS = 192;

@@ -11,7 +11,7 @@ export const ICON_FONT_FAMILY = 'ionicons';
 const FONTS = { ...FONT_SOURCES, [ICON_FONT_FAMILY]: Ionicons.font[ICON_FONT_FAMILY] };
 
 const IMAGES = {
-  ...mapValues(CREATURE_IMAGES, (images) => images.colour),
+  ...mapValues(CREATURE_IMAGES, (images) => images.vector),
   logo: ILLUSTRATIONS.logo.source,
   treeline: ILLUSTRATIONS.treeline.source,
 };

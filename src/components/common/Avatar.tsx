@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 
+import { AVATAR_BITMAP_PIXELS } from '@/constants/avatars';
 import { CREATURE_IMAGES } from '@/constants/creatureImages';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import { parseAvatarId } from '@/domain/avatars';
 import { AVATAR_BACKGROUNDS, type ColorName } from '@/theme/colors';
 
-import { AvatarImage } from './AvatarImage';
+import { AssetImage } from './AssetImage';
+
+/** Up to this size the bitmap is sharp at three pixels a point. It is decoded off the main thread, unlike an SVG. */
+const MAX_BITMAP_SIZE = AVATAR_BITMAP_PIXELS / 3;
 
 interface AvatarProps {
   avatarId: string;
@@ -19,10 +23,12 @@ interface AvatarProps {
 export function Avatar({ avatarId, size = 40, muted, ringColor, ringWidth = 2 }: AvatarProps): ReactNode {
   const { colors } = useDesignTokens();
   const { creature, colourIndex } = parseAvatarId(avatarId);
+  const { vector, small, grey } = CREATURE_IMAGES[creature];
+  const colourSource = size <= MAX_BITMAP_SIZE ? small : vector;
 
   return (
-    <AvatarImage
-      source={CREATURE_IMAGES[creature][muted ? 'grey' : 'colour']}
+    <AssetImage
+      source={muted ? grey : colourSource}
       style={{
         width: size,
         height: size,

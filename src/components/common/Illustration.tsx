@@ -1,16 +1,24 @@
-import { Image, type ImageStyle } from 'expo-image';
 import type { ReactNode } from 'react';
-import type { DimensionValue, StyleProp } from 'react-native';
+import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ILLUSTRATIONS, type IllustrationName } from '@/constants/illustrations';
+
+import { AssetImage } from './AssetImage';
+
+const FILL_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
 
 interface IllustrationProps {
   name: IllustrationName;
   width: DimensionValue;
-  style?: StyleProp<ImageStyle>;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Illustration({ name, width, style }: IllustrationProps): ReactNode {
   const { source, aspectRatio } = ILLUSTRATIONS[name];
-  return <Image source={source} accessibilityLabel="" contentFit="contain" style={[{ width, aspectRatio }, style]} />;
+
+  return (
+    <View style={[{ width, aspectRatio }, style]}>
+      <AssetImage source={source} style={FILL_STYLE} />
+    </View>
+  );
 }

@@ -36,7 +36,7 @@ export function CurrentStep({ size, stepNumber, text }: CurrentStepProps): React
     <View style={[styles.card, size, { padding, gap: height * 0.03, backgroundColor: colors.inverseSurface }]}>
       <Forest width={width} height={height * 0.36} groundHeight={0} colors={NIGHT_FOREST} />
       <Image
-        source={CREATURE_IMAGES.owl.colour}
+        source={CREATURE_IMAGES.owl.vector}
         accessibilityLabel=""
         style={[styles.owl, { right: padding, width: owlSize, height: owlSize }]}
       />
