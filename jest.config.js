@@ -4,7 +4,6 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   '@react-navigation',
-  '@shopify/flash-list',
   'standard-navigation',
   'uuid',
 ];

@@ -1,5 +1,3 @@
-import { sortBy } from 'es-toolkit';
-
 import { rankByPoints } from './ranking';
 import { normalizeSearchText } from './search';
 import type { Classroom, Student } from './types';
@@ -26,10 +24,10 @@ export function buildOverallRanking(classrooms: Classroom[]): RankingEntry[] {
       });
   });
   // Sorting by `searchText` avoids thousands of calls to Intl.Collator, which is slow on Android.
-  return rankByPoints(sortBy(entries, ['searchText']), ({ student }) => student.earnedPoints).map(({ item, rank }) => ({
-    ...item,
-    rank,
-  }));
+  entries.sort(
+    (first, second) => Number(first.searchText > second.searchText) - Number(first.searchText < second.searchText),
+  );
+  return rankByPoints(entries, ({ student }) => student.earnedPoints).map(({ item, rank }) => ({ ...item, rank }));
 }
 
 /** Returns up to three leading entries with points. A tie is on the podium whole or not at all. */

@@ -4,14 +4,6 @@ import { range } from 'es-toolkit';
 import { buildAwardOperation, buildClassroom, buildMember, buildStudent } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
 
-// Jest has no layout, so the list is told its size and that of its rows.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 800 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 800 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
-}));
-
 const ownedClassroom = buildClassroom({
   students: [buildStudent({ earnedPoints: 4 }), buildStudent({ nickname: 'Zoë', earnedPoints: 1 })],
 });

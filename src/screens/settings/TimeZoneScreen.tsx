@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { compact, uniq } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
@@ -49,7 +48,7 @@ export function TimeZoneScreen({ navigation }: ScreenProps<'TimeZone'>): ReactNo
         <EmptyState compact illustration="emptyHistory" title="No match" message="Try your country, or its capital." />
       ) : (
         <Card style={styles.card}>
-          <FlashList
+          <FlatList
             // Restarts at the top for each query.
             key={query}
             role="radiogroup"
