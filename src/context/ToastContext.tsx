@@ -24,18 +24,21 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <ToastContext value={showToast}>
       {children}
-      <Snackbar
-        key={toast.key}
-        visible={toast.isVisible}
-        duration={TOAST_DURATION_MS}
-        onDismiss={() => setToast((current) => ({ ...current, isVisible: false }))}
-        wrapperStyle={styles.wrapper}
-        style={styles.snackbar}
-      >
-        <AppText bold color="onInverseSurface">
-          {toast.message}
-        </AppText>
-      </Snackbar>
+      {/* Start-up does not load the Snackbar's modules. */}
+      {toast.key > 0 && (
+        <Snackbar
+          key={toast.key}
+          visible={toast.isVisible}
+          duration={TOAST_DURATION_MS}
+          onDismiss={() => setToast((current) => ({ ...current, isVisible: false }))}
+          wrapperStyle={styles.wrapper}
+          style={styles.snackbar}
+        >
+          <AppText bold color="onInverseSurface">
+            {toast.message}
+          </AppText>
+        </Snackbar>
+      )}
     </ToastContext>
   );
 }

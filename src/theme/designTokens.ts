@@ -1,4 +1,5 @@
 import { mapValues } from 'es-toolkit';
+import { StyleSheet } from 'react-native';
 
 import { DARK_ACCENTS, HIGH_CONTRAST_STRONG, LIGHT_ACCENTS, type Accents } from './accents';
 import { DARK_COLORS, HIGH_CONTRAST_COLORS, LIGHT_COLORS, type Colors } from './colors';
@@ -55,6 +56,17 @@ function buildAccents({ scheme, highContrast, reducedStimulation }: DesignTokenO
   }));
 }
 
+/** A style sheet, so that a browser gets shared classes instead of inline styles on every text. */
+function buildTypography(scale: number): DesignTokens['typography'] {
+  return StyleSheet.create(
+    mapValues(TYPOGRAPHY, (style) => ({
+      ...style,
+      fontSize: Math.round(style.fontSize * scale),
+      lineHeight: Math.round(style.lineHeight * scale),
+    })),
+  );
+}
+
 export function buildDesignTokens(options: DesignTokenOptions): DesignTokens {
   const colors = buildColors(options);
   const scale = options.largerText ? LARGER_TEXT_SCALE : 1;
@@ -62,11 +74,7 @@ export function buildDesignTokens(options: DesignTokenOptions): DesignTokens {
     isDark: options.scheme === 'dark',
     colors,
     accents: buildAccents(options, colors),
-    typography: mapValues(TYPOGRAPHY, (style) => ({
-      ...style,
-      fontSize: Math.round(style.fontSize * scale),
-      lineHeight: Math.round(style.lineHeight * scale),
-    })),
+    typography: buildTypography(scale),
     borderWidth: options.highContrast ? 2 : 1,
     textScale: scale * Math.min(options.fontScale, MAX_FONT_SCALE),
     reducedMotion: options.reducedMotion,

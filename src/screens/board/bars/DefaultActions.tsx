@@ -10,6 +10,7 @@ import { useDesignTokens } from '@/context/AppearanceContext';
 import { formatRecipients } from '@/domain/awards';
 import { filterStudents, getFilterRecipients, type BoardFilter } from '@/domain/boardFilter';
 import { sortStudents } from '@/domain/students';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { useToday } from '@/hooks/useToday';
 import { radius } from '@/theme/radius';
 import { spacing } from '@/theme/spacing';
@@ -63,14 +64,15 @@ export function DefaultActions({ board, layout, filter }: DefaultActionsProps): 
     { label: 'Quick award', icon: 'flash-outline', onPress: () => openModal({ type: 'pinBehaviour' }) },
   ];
 
-  function openAwardSheet(): void {
+  // Stable, so that an award does not render the button.
+  const openAwardSheet = useStableCallback((): void => {
     const absentCount = filterStudents(classroom, filter, today).length - recipients.students.length;
     openModal({
       type: 'award',
       recipients: { ...recipients, students: sortStudents(recipients.students, 'name') },
       absentCount,
     });
-  }
+  });
 
   return (
     <>

@@ -77,7 +77,8 @@ export function HistorySheet({ classroom, onClose }: { classroom: Classroom; onC
           key={filterStudentId}
           data={items}
           keyExtractor={({ entry }) => getEntryId(entry)}
-          initialNumToRender={10}
+          // The sheet slides in from its top edge, and the lower rows mount before they come into view.
+          initialNumToRender={4}
           maxToRenderPerBatch={4}
           windowSize={7}
           onEndReached={() => olderEntriesStatus === 'available' && loadOlderEntries()}

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { KeyframeView } from '@/components/effects/KeyframeView';
+import { TransitionView } from '@/components/effects/TransitionView';
 import { StudentTile, type StudentTileProps } from '@/components/students/StudentTile';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import type { Student } from '@/domain/types';
@@ -34,10 +34,10 @@ export const BoardTile = memo(function BoardTile({
   const { student } = tileProps;
 
   return (
-    <KeyframeView
+    <TransitionView
       style={[
         styles.cell,
-        { transitionProperty: 'transform', transitionDuration: 180 },
+        { transitionProperty: 'transform', transitionDuration: '180ms' },
         enlarged && [styles.enlarged, { boxShadow: AWARD_HALOS[isDark ? 'dark' : 'light'] }],
       ]}
     >
@@ -55,7 +55,7 @@ export const BoardTile = memo(function BoardTile({
           </View>
         )}
       </StudentTile>
-    </KeyframeView>
+    </TransitionView>
   );
 });
 

@@ -14,6 +14,9 @@ import type { BoardController } from '../useBoardController';
 import type { ActiveEffect } from './AwardEffect';
 import { BoardTile } from './BoardTile';
 
+/** The header, the chips and the action bar take at least this much of the window's height. */
+const MIN_BARS_HEIGHT = 160;
+
 interface BoardTilesProps {
   board: BoardController;
   filter: BoardFilter;
@@ -25,7 +28,7 @@ interface BoardTilesProps {
 /** Reduces the board's state to the few props of each memoised tile. */
 export function BoardTiles({ board, filter, students, layout, effects }: BoardTilesProps): ReactNode {
   const today = useToday();
-  const visibleRowCount = Math.floor(useWindowDimensions().height / (layout.height + TILE_GAP));
+  const visibleRowCount = Math.ceil((useWindowDimensions().height - MIN_BARS_HEIGHT) / (layout.height + TILE_GAP));
   const renderedStudents = useProgressiveList(students, visibleRowCount * layout.columnCount);
   const pressTile = useStableCallback(board.pressTile);
   const longPressTile = useStableCallback(board.longPressTile);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { clamp } from 'es-toolkit';
-import { useDeferredValue, useImperativeHandle, useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useSnackbarHeight } from '@/components/award/SnackbarSurface';
@@ -44,8 +44,6 @@ export function TileArea({ ref, board, layout, filter, students }: TileAreaProps
   const scrollViewRef = useRef<ScrollView>(null);
   const measurementsRef = useRef({ gridTop: 0, scrollOffset: 0, viewportHeight: 0 });
   const [effects, addEffect] = useAwardEffects();
-  // The new total is painted first, and the particles mount in a render that the next tap can interrupt.
-  const deferredEffects = useDeferredValue(effects);
 
   const classId = board.classroom.id;
   const gridInset = filter.type === 'group' ? GROUP_PANEL_PADDING : 0;
@@ -128,7 +126,7 @@ export function TileArea({ ref, board, layout, filter, students }: TileAreaProps
           />
         )}
       </ScrollView>
-      {deferredEffects.map((effect) => (
+      {effects.map((effect) => (
         <AwardEffect key={effect.batchId} effect={effect} />
       ))}
     </View>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 
 import { CONFETTI_DURATION_MS } from '@/components/effects/Confetti';
 
@@ -28,5 +28,6 @@ export function useAwardEffects(): [ActiveEffect[], (effect: ActiveEffect) => vo
     timeoutsRef.current.add(timeout);
   }
 
-  return [effects, addEffect];
+  // The new total is painted first, and its effect follows in a render that the next tap can interrupt.
+  return [useDeferredValue(effects), addEffect];
 }
