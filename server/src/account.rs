@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use crate::{
     auth::{NewPassword, Session, build_unauthorized_error, replace_password},
-    classrooms::{Role, increment_versions, lock_classrooms, lock_teacher},
+    classrooms::{increment_versions, lock_teacher},
     display::replace_display_token,
     error::{ApiResult, ErrorCode},
     events::Event,
@@ -72,10 +72,14 @@ pub async fn delete_account(
     )
     .fetch_all(&mut *transaction)
     .await?;
-    for (class_id, membership) in lock_classrooms(&mut transaction, teacher_id, None).await? {
-        if membership.role == Role::Coteacher {
-            replace_display_token(&mut transaction, class_id).await?;
-        }
+    let cotaught_class_ids = sqlx::query_scalar!(
+        "SELECT class_id FROM memberships WHERE teacher_id = $1 AND role = 'coteacher'",
+        teacher_id,
+    )
+    .fetch_all(&mut *transaction)
+    .await?;
+    for class_id in cotaught_class_ids {
+        replace_display_token(&mut transaction, class_id).await?;
     }
     let events = increment_versions(&mut transaction, &class_ids).await?;
     // A pending invitation stays: it belongs to its class's owner, and its code works for any account.

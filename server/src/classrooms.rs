@@ -4,19 +4,12 @@
 //! A teacher's memberships change only under that teacher's lock, so they are stable once it is held.
 //! The exception is the erasure of a whole class, which holds the class's lock.
 
-use std::collections::HashMap;
-
 use serde::Serialize;
 use sqlx::{PgConnection, PgExecutor};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::{
-    error::ApiResult,
-    events::Event,
-    limits::{LimitName, RESTORE_PERIOD_DAYS},
-    rejection::RejectionCode,
-};
+use crate::{error::ApiResult, events::Event, limits::LimitName, rejection::RejectionCode};
 
 #[derive(Clone, Copy, Debug, PartialEq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
@@ -24,12 +17,6 @@ use crate::{
 pub enum Role {
     Owner,
     Coteacher,
-}
-
-#[derive(Clone, Copy)]
-pub struct Membership {
-    pub role: Role,
-    pub is_class_deleted: bool,
 }
 
 impl Role {
@@ -69,35 +56,12 @@ pub async fn lock_classroom(connection: &mut PgConnection, class_id: Uuid) -> sq
     Ok(classroom.is_some_and(|classroom| classroom.deleted_at.is_none()))
 }
 
-/// Locks those of `class_ids` that the teacher belongs to, or all of the teacher's classes for `None`.
-/// Restorable classes are included.
-pub async fn lock_classrooms(
-    connection: &mut PgConnection,
-    teacher_id: Uuid,
-    class_ids: Option<&[Uuid]>,
-) -> sqlx::Result<HashMap<Uuid, Membership>> {
-    let rows = sqlx::query!(
-        r#"SELECT id, role AS "role: Role", deleted_at FROM memberships JOIN classrooms ON id = class_id
-           WHERE teacher_id = $1 AND ($2::uuid[] IS NULL OR class_id = ANY($2))
-               AND (deleted_at IS NULL OR deleted_at > now() - make_interval(days => $3))
-           ORDER BY id FOR NO KEY UPDATE OF classrooms"#,
-        teacher_id,
-        class_ids,
-        RESTORE_PERIOD_DAYS,
-    )
-    .fetch_all(connection)
-    .await?;
-    Ok(rows
-        .into_iter()
-        .map(|row| (row.id, Membership { role: row.role, is_class_deleted: row.deleted_at.is_some() }))
-        .collect())
-}
-
 /// Takes the locks for a write that only the owner may make.
 pub async fn lock_owned_classroom(connection: &mut PgConnection, teacher_id: Uuid, class_id: Uuid) -> ApiResult<()> {
     lock_teacher(connection, teacher_id).await?;
-    lock_classrooms(connection, teacher_id, Some(&[class_id])).await?;
-    get_role(connection, teacher_id, class_id).await?.require_owner()
+    get_role(&mut *connection, teacher_id, class_id).await?.require_owner()?;
+    lock_classroom(connection, class_id).await?;
+    Ok(())
 }
 
 /// Marks the snapshots of locked classes as changed. Returns the events to publish after the commit.

@@ -1,13 +1,15 @@
-use std::collections::{BTreeSet, HashMap, HashSet};
+use std::collections::{HashMap, HashSet};
 
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::operation::{Change, ReceivedOperation};
+use super::{
+    locked_classroom::{LockedClassroom, lock_classrooms},
+    operation::{Change, ReceivedOperation},
+};
 use crate::{
     auth::{TokenHash, build_unauthorized_error},
-    classrooms::{Membership, Role, lock_classrooms},
     error::ApiResult,
     rejection::RejectionCode,
 };
@@ -19,17 +21,14 @@ pub struct Actor {
     pub access_ends_at: Option<DateTime<Utc>>,
     /// The `clientId`s that were never received before, until each one's operation runs.
     pub new_client_ids: HashSet<Uuid>,
-    pub memberships: HashMap<Uuid, Membership>,
-    pub changed_class_ids: BTreeSet<Uuid>,
+    pub classrooms: HashMap<Uuid, LockedClassroom>,
     pub is_teacher_changed: bool,
 }
 
 impl Actor {
-    pub fn get_role(&self, class_id: Uuid) -> ApiResult<Role> {
-        match self.memberships.get(&class_id) {
-            Some(membership) if !membership.is_class_deleted => Ok(membership.role),
-            _ => Err(RejectionCode::ClassNotFound.into()),
-        }
+    /// Returns a class of the teacher's, which may be deleted.
+    pub fn get_classroom(&mut self, class_id: Uuid) -> ApiResult<&mut LockedClassroom> {
+        Ok(self.classrooms.get_mut(&class_id).ok_or(RejectionCode::ClassNotFound)?)
     }
 }
 
@@ -75,8 +74,7 @@ pub async fn lock_actor(
         teacher_id: teacher.id,
         access_ends_at: teacher.access_ends_at,
         new_client_ids: HashSet::from_iter(teacher.new_client_ids),
-        memberships: lock_classrooms(connection, teacher.id, class_ids.as_deref()).await?,
-        changed_class_ids: BTreeSet::new(),
+        classrooms: lock_classrooms(connection, teacher.id, class_ids.as_deref()).await?,
         is_teacher_changed: false,
     })
 }

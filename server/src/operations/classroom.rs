@@ -3,11 +3,10 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::actor::Actor;
+use super::{actor::Actor, locked_classroom::LockedClassroom};
 use crate::{
-    classrooms::{Membership, Role, check_classroom_limit},
+    classrooms::{Role, check_classroom_limit},
     error::ApiResult,
-    rejection::RejectionCode,
     secrets::generate_display_token,
     values::{Name, Opacity},
 };
@@ -32,7 +31,7 @@ impl CreateClassroom {
         check_classroom_limit(connection, actor.teacher_id, class_id).await?;
         sqlx::query!(
             "WITH classroom AS (
-                 INSERT INTO classrooms (id, owner_id, name, display_token) VALUES ($1, $2, $3, $4)
+                 INSERT INTO classrooms (id, owner_id, name, display_token, version) VALUES ($1, $2, $3, $4, 1)
              )
              INSERT INTO memberships (class_id, teacher_id, role) VALUES ($1, $2, 'owner')",
             class_id,
@@ -42,7 +41,10 @@ impl CreateClassroom {
         )
         .execute(connection)
         .await?;
-        actor.memberships.insert(class_id, Membership { role: Role::Owner, is_class_deleted: false });
+        let member_ids = vec![actor.teacher_id];
+        actor
+            .classrooms
+            .insert(class_id, LockedClassroom { role: Role::Owner, member_ids, is_deleted: false, is_changed: true });
         Ok(())
     }
 }
@@ -63,19 +65,21 @@ impl UpdateClassroom {
 }
 
 pub async fn delete_classroom(connection: &mut PgConnection, class_id: Uuid, actor: &mut Actor) -> ApiResult<()> {
-    actor.get_role(class_id)?.require_owner()?;
+    let classroom = actor.get_classroom(class_id)?;
+    classroom.role.require_owner()?;
     sqlx::query!("UPDATE classrooms SET deleted_at = now() WHERE id = $1", class_id).execute(connection).await?;
-    actor.memberships.insert(class_id, Membership { role: Role::Owner, is_class_deleted: true });
+    classroom.is_deleted = true;
     Ok(())
 }
 
 pub async fn restore_classroom(connection: &mut PgConnection, class_id: Uuid, actor: &mut Actor) -> ApiResult<()> {
-    let membership = actor.memberships.get_mut(&class_id).ok_or(RejectionCode::ClassNotFound)?;
-    membership.role.require_owner()?;
-    if membership.is_class_deleted {
-        check_classroom_limit(connection, actor.teacher_id, class_id).await?;
+    let teacher_id = actor.teacher_id;
+    let classroom = actor.get_classroom(class_id)?;
+    classroom.role.require_owner()?;
+    if classroom.is_deleted {
+        check_classroom_limit(connection, teacher_id, class_id).await?;
         sqlx::query!("UPDATE classrooms SET deleted_at = NULL WHERE id = $1", class_id).execute(connection).await?;
-        membership.is_class_deleted = false;
+        classroom.is_deleted = false;
     }
     Ok(())
 }

@@ -7,6 +7,7 @@ mod behaviour;
 mod classroom;
 mod goal;
 pub mod group;
+mod locked_classroom;
 mod operation;
 mod redemption;
 mod results;

@@ -86,8 +86,8 @@ impl ScopedClassroomChange {
         use ClassroomChange::*;
 
         let class_id = self.class_id;
-        if !matches!(self.change, CreateClassroom(_) | RestoreClassroom) {
-            actor.get_role(class_id)?;
+        if !matches!(self.change, CreateClassroom(_) | RestoreClassroom) && actor.get_classroom(class_id)?.is_deleted {
+            return Err(RejectionCode::ClassNotFound.into());
         }
         match &self.change {
             CreateClassroom(change) => change.apply(connection, class_id, actor).await,

@@ -57,7 +57,7 @@ impl UpdateTeacher {
         .execute(connection)
         .await?;
         if self.display_name.is_some() {
-            actor.changed_class_ids.extend(actor.memberships.keys());
+            actor.classrooms.values_mut().for_each(|classroom| classroom.is_changed = true);
         }
         Ok(())
     }

@@ -4,12 +4,12 @@ use sqlx::{Connection, PgConnection};
 
 use super::{
     actor::{Actor, lock_actor},
+    locked_classroom::finish_classrooms,
     operation::{Change, ReceivedOperation, TeacherChange},
     results::{OperationResult, get_recorded_outcome, record_rejection},
 };
 use crate::{
     auth::TokenHash,
-    classrooms::increment_versions,
     database::get_sqlstate_class,
     error::{ApiError, ApiResult},
     events::Event,
@@ -92,7 +92,7 @@ async fn attempt_transaction(
         results.push(OperationResult::new(operation.sent_client_id.clone(), outcome));
     }
 
-    let mut events = increment_versions(&mut transaction, &Vec::from_iter(actor.changed_class_ids)).await?;
+    let mut events = finish_classrooms(&mut transaction, actor.classrooms).await?;
     if actor.is_teacher_changed {
         events.push(Event::SyncRequired(actor.teacher_id));
     }
@@ -108,7 +108,7 @@ async fn apply_operation(
     match &operation.change {
         Ok(Change::Classroom(change)) => {
             change.apply(connection, actor).await?;
-            actor.changed_class_ids.insert(change.class_id);
+            actor.get_classroom(change.class_id)?.is_changed = true;
         }
         Ok(Change::Teacher(TeacherChange::UpdateTeacher(change))) => {
             change.apply(connection, actor).await?;

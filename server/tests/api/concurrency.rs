@@ -49,6 +49,24 @@ async fn concurrent_writers_lose_no_award() {
 }
 
 #[tokio::test]
+async fn concurrent_writers_each_increment_the_version() {
+    let fixture = ClassroomFixture::create().await;
+    let coteacher = fixture.create_coteacher().await;
+    let ClassroomFixture { owner, classroom, .. } = &fixture;
+    let initial_version = fixture.get_snapshot().await["version"].as_i64().unwrap();
+
+    join_all(
+        [owner, &coteacher]
+            .repeat(25)
+            .into_iter()
+            .map(|teacher| teacher.post_operation(classroom.build_award(&[classroom.ana_id], 1))),
+    )
+    .await;
+
+    assert_eq!(fixture.get_snapshot().await["version"], initial_version + 50);
+}
+
+#[tokio::test]
 async fn requests_that_name_classes_in_opposite_orders_do_not_deadlock() {
     let fixture = ClassroomFixture::create().await;
     let coteacher = fixture.create_coteacher().await;

@@ -46,6 +46,21 @@ async fn every_applied_operation_changes_the_version() {
 }
 
 #[tokio::test]
+async fn request_that_changes_nothing_in_a_class_keeps_its_version() {
+    let ClassroomFixture { server: _server, owner, classroom } = ClassroomFixture::create().await;
+    let award = classroom.build_award(&[classroom.ana_id], 2);
+    owner.post_operation(award.clone()).await;
+    let snapshot = classroom.get_snapshot(&owner).await;
+    let unaffordable_redemption = classroom.build_redemption(classroom.ana_id, 3);
+    let time_zone_change = add_client_id(json!({ "type": "update_teacher", "timeZone": "Europe/Paris" }));
+
+    for operation in [award, unaffordable_redemption, time_zone_change] {
+        owner.post_operation(operation.clone()).await;
+        assert_eq!(get_changed_class_ids(&owner, &[&snapshot]).await, json!([]), "{operation}");
+    }
+}
+
+#[tokio::test]
 async fn joining_and_leaving_change_the_version() {
     let fixture = ClassroomFixture::create().await;
     let initial_snapshot = fixture.get_snapshot().await;
