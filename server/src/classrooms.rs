@@ -73,7 +73,7 @@ pub async fn increment_versions(connection: &mut PgConnection, class_ids: &[Uuid
     )
     .fetch_all(connection)
     .await?;
-    let display_events = class_ids.iter().copied().map(Event::ClassroomChanged);
+    let display_events = class_ids.iter().map(|&class_id| Event::ClassroomChanged(class_id, None));
     Ok(display_events.chain(member_ids.into_iter().map(Event::SyncRequired)).collect())
 }
 

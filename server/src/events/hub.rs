@@ -2,7 +2,7 @@
 
 use std::{
     collections::HashMap,
-    sync::{Mutex, MutexGuard, PoisonError},
+    sync::{Arc, Mutex, MutexGuard, PoisonError},
 };
 
 use serde::{Deserialize, Serialize};
@@ -13,13 +13,20 @@ const SUBSCRIPTION_CAPACITY: usize = 8;
 const OUTGOING_CAPACITY: usize = 4096;
 
 /// Something that was committed. Each variant holds the id of its teacher or class.
-#[derive(Clone, Copy, Deserialize, Serialize)]
+#[derive(Clone, Deserialize, Serialize)]
 pub enum Event {
     SyncRequired(Uuid),
     InvitationReceived(Uuid),
     /// One or more of the teacher's sessions ended. Each socket checks its own.
     SessionEnded(Uuid),
-    ClassroomChanged(Uuid),
+    /// Has totals if the change was one award. Other instances get none, since a notification's size is limited.
+    ClassroomChanged(Uuid, #[serde(skip)] Option<Arc<AwardTotals>>),
+}
+
+/// The class's `version` after an award, and the new totals of its recipients by student id.
+pub struct AwardTotals {
+    pub version: i64,
+    pub earned_points: HashMap<Uuid, i32>,
 }
 
 #[derive(Clone, Copy, Eq, Hash, PartialEq)]
@@ -28,7 +35,7 @@ pub enum Topic {
     Classroom(Uuid),
 }
 
-#[derive(Clone, Copy)]
+#[derive(Clone)]
 pub enum Delivery {
     Event(Event),
     /// Events may have been lost, so the subscriber must assume that anything changed.
@@ -47,10 +54,10 @@ pub struct Subscription<'a> {
 }
 
 impl Event {
-    fn get_topic(self) -> Topic {
-        match self {
+    fn get_topic(&self) -> Topic {
+        match *self {
             Self::SyncRequired(id) | Self::InvitationReceived(id) | Self::SessionEnded(id) => Topic::Teacher(id),
-            Self::ClassroomChanged(id) => Topic::Classroom(id),
+            Self::ClassroomChanged(id, _) => Topic::Classroom(id),
         }
     }
 }
@@ -65,7 +72,7 @@ impl EventHub {
     /// Sends events to the subscribers of every instance. Call it after the commit.
     pub fn publish(&self, events: impl IntoIterator<Item = Event>) {
         for event in events {
-            self.deliver_event(event);
+            self.deliver_event(event.clone());
             if self.outgoing_events.try_send(event).is_err() {
                 tracing::debug!("the relay queue is full; clients of other instances rely on their poll");
             }

@@ -1,4 +1,4 @@
-//! Live updates. An event carries no data: it tells a device to call `/sync`.
+//! Live updates. A device's event carries no data: it tells the device to call `/sync`.
 
 mod hub;
 mod relay;
@@ -14,9 +14,8 @@ use axum::{
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use self::hub::Delivery;
 pub use self::{
-    hub::{Event, EventHub, Topic},
+    hub::{AwardTotals, Delivery, Event, EventHub, Topic},
     relay::EventRelay,
     socket::{ClientSocket, upgrade_socket},
 };

@@ -1,3 +1,5 @@
+use std::collections::HashMap;
+
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
@@ -7,6 +9,7 @@ use uuid::Uuid;
 use super::actor::Actor;
 use crate::{
     error::ApiResult,
+    events::AwardTotals,
     limits::LimitName,
     rejection::RejectionCode,
     values::{DeviceTime, Points},
@@ -49,7 +52,7 @@ pub struct NewBatch<'a> {
 }
 
 impl AwardPoints {
-    pub async fn apply(&self, connection: &mut PgConnection, class_id: Uuid, actor: &Actor) -> ApiResult<()> {
+    pub async fn apply(&self, connection: &mut PgConnection, class_id: Uuid, actor: &mut Actor) -> ApiResult<()> {
         if self.student_ids.is_empty() {
             return Err(RejectionCode::InvalidOperation.into());
         }
@@ -67,14 +70,17 @@ impl AwardPoints {
             awarded_at: *self.awarded_at,
             student_ids: &self.student_ids,
         };
-        Ok(insert_batch(connection, batch).await?)
+        let earned_points = insert_batch(connection, batch).await?;
+        let classroom = actor.get_classroom(class_id)?;
+        classroom.last_award_totals = Some(AwardTotals { version: classroom.version, earned_points });
+        Ok(())
     }
 }
 
-/// Stores a batch and raises the totals in one round trip.
+/// Stores a batch and raises the totals in one round trip. Returns each recipient's earned points by id.
 /// Foreign keys reject a behaviour or a student that is not in the class.
-pub async fn insert_batch(connection: &mut PgConnection, batch: NewBatch<'_>) -> sqlx::Result<()> {
-    sqlx::query!(
+pub async fn insert_batch(connection: &mut PgConnection, batch: NewBatch<'_>) -> sqlx::Result<HashMap<Uuid, i32>> {
+    let students = sqlx::query!(
         "WITH inserted_batch AS (
              INSERT INTO award_batches (id, class_id, behaviour_id, points, scope, awarded_by, awarded_at)
              VALUES ($1, $2, $3, $4, $5, $6, $7)
@@ -89,7 +95,8 @@ pub async fn insert_batch(connection: &mut PgConnection, batch: NewBatch<'_>) ->
          UPDATE students SET
              earned_points = earned_points + $4,
              last_individual_award_at = greatest(last_individual_award_at, CASE WHEN $5::award_scope = 'student' THEN $7 END)
-         WHERE class_id = $2 AND id = ANY($8)",
+         WHERE class_id = $2 AND id = ANY($8)
+         RETURNING id, earned_points",
         batch.id,
         batch.class_id,
         batch.behaviour_id,
@@ -99,7 +106,7 @@ pub async fn insert_batch(connection: &mut PgConnection, batch: NewBatch<'_>) ->
         batch.awarded_at,
         batch.student_ids,
     )
-    .execute(connection)
+    .fetch_all(connection)
     .await?;
-    Ok(())
+    Ok(students.into_iter().map(|student| (student.id, student.earned_points)).collect())
 }

@@ -42,9 +42,17 @@ impl CreateClassroom {
         .execute(connection)
         .await?;
         let member_ids = vec![actor.teacher_id];
-        actor
-            .classrooms
-            .insert(class_id, LockedClassroom { role: Role::Owner, member_ids, is_deleted: false, is_changed: true });
+        actor.classrooms.insert(
+            class_id,
+            LockedClassroom {
+                role: Role::Owner,
+                member_ids,
+                is_deleted: false,
+                version: 1,
+                change_count: 0,
+                last_award_totals: None,
+            },
+        );
         Ok(())
     }
 }

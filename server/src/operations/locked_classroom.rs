@@ -3,19 +3,30 @@
 //! Nearly every request changes its classes. So the statement that locks a class also increments its
 //! `version`, which saves a round trip, and the rare class that stays unchanged gets its `version` back.
 
-use std::collections::{HashMap, HashSet};
+use std::{
+    collections::{HashMap, HashSet},
+    sync::Arc,
+};
 
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use crate::{classrooms::Role, events::Event, limits::RESTORE_PERIOD_DAYS};
+use crate::{
+    classrooms::Role,
+    events::{AwardTotals, Event},
+    limits::RESTORE_PERIOD_DAYS,
+};
 
 pub struct LockedClassroom {
     /// The acting teacher's.
     pub role: Role,
     pub member_ids: Vec<Uuid>,
     pub is_deleted: bool,
-    pub is_changed: bool,
+    /// Already incremented.
+    pub version: i64,
+    /// How many operations changed the class.
+    pub change_count: usize,
+    pub last_award_totals: Option<AwardTotals>,
 }
 
 /// Locks those of `class_ids` that the teacher belongs to, or all of the teacher's classes for `None`.
@@ -33,7 +44,7 @@ pub async fn lock_classrooms(
                ORDER BY id FOR NO KEY UPDATE OF classrooms
            )
            UPDATE classrooms SET version = version + 1 FROM locked WHERE classrooms.id = locked.id
-           RETURNING locked.id, role AS "role: Role", deleted_at IS NOT NULL AS "is_deleted!",
+           RETURNING locked.id, version, role AS "role: Role", deleted_at IS NOT NULL AS "is_deleted!",
                array(SELECT teacher_id FROM memberships WHERE class_id = locked.id) AS "member_ids!""#,
         teacher_id,
         class_ids,
@@ -48,7 +59,9 @@ pub async fn lock_classrooms(
                 role: row.role,
                 member_ids: row.member_ids,
                 is_deleted: row.is_deleted,
-                is_changed: false,
+                version: row.version,
+                change_count: 0,
+                last_award_totals: None,
             },
         )
     });
@@ -64,8 +77,9 @@ pub async fn finish_classrooms(
     let mut notified_teacher_ids = HashSet::new();
     let mut unchanged_class_ids = Vec::new();
     for (class_id, classroom) in classrooms {
-        if classroom.is_changed {
-            events.push(Event::ClassroomChanged(class_id));
+        if classroom.change_count > 0 {
+            let totals = classroom.last_award_totals.filter(|_| classroom.change_count == 1);
+            events.push(Event::ClassroomChanged(class_id, totals.map(Arc::new)));
             notified_teacher_ids.extend(classroom.member_ids);
         } else {
             unchanged_class_ids.push(class_id);

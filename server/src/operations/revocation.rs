@@ -78,7 +78,8 @@ impl ReassignAward {
             awarded_at: award.awarded_at,
             student_ids: &[self.new_student_id],
         };
-        Ok(insert_batch(connection, batch).await?)
+        insert_batch(connection, batch).await?;
+        Ok(())
     }
 }
 

@@ -57,7 +57,7 @@ impl UpdateTeacher {
         .execute(connection)
         .await?;
         if self.display_name.is_some() {
-            actor.classrooms.values_mut().for_each(|classroom| classroom.is_changed = true);
+            actor.classrooms.values_mut().for_each(|classroom| classroom.change_count += 1);
         }
         Ok(())
     }

@@ -108,7 +108,7 @@ async fn apply_operation(
     match &operation.change {
         Ok(Change::Classroom(change)) => {
             change.apply(connection, actor).await?;
-            actor.get_classroom(change.class_id)?.is_changed = true;
+            actor.get_classroom(change.class_id)?.change_count += 1;
         }
         Ok(Change::Teacher(TeacherChange::UpdateTeacher(change))) => {
             change.apply(connection, actor).await?;

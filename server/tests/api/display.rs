@@ -1,6 +1,7 @@
+use futures_util::future::join_all;
 use serde_json::json;
 
-use crate::support::ClassroomFixture;
+use crate::support::{ClassroomFixture, get_field_values};
 
 #[tokio::test]
 async fn display_holds_only_opacity_nicknames_avatars_and_earned_points() {
@@ -40,6 +41,56 @@ async fn socket_sends_the_state_after_an_award() {
     fixture.owner.apply_operations(&[fixture.classroom.build_award(&[fixture.classroom.ana_id], 2)]).await;
 
     assert_eq!(socket.receive_json().await["students"][0]["earnedPoints"], 2);
+}
+
+#[tokio::test]
+async fn socket_sends_every_change_of_a_request_that_includes_an_award() {
+    let ClassroomFixture { server: _server, owner, classroom } = ClassroomFixture::create().await;
+    let mut socket = classroom.connect_display(&owner).await;
+
+    owner
+        .apply_operations(&[
+            classroom.build_student_archival(classroom.ben_id, true),
+            classroom.build_award(&[classroom.ana_id], 2),
+        ])
+        .await;
+
+    assert_eq!(
+        socket.receive_json().await["students"],
+        json!([{ "nickname": "Ana", "avatarId": "fox-1", "earnedPoints": 2 }])
+    );
+}
+
+#[tokio::test]
+async fn award_after_a_missed_event_sends_the_missed_change_too() {
+    let ClassroomFixture { server, owner, classroom } = ClassroomFixture::create().await;
+    let mut socket = classroom.connect_display(&owner).await;
+    sqlx::query("UPDATE classrooms SET display_opacity = 40, version = version + 1")
+        .execute(&server.database.pool)
+        .await
+        .unwrap();
+
+    owner.apply_operations(&[classroom.build_award(&[classroom.ana_id], 2)]).await;
+
+    assert_eq!(socket.receive_json().await["opacity"], 40);
+}
+
+#[tokio::test]
+async fn socket_ends_on_the_totals_of_concurrent_awards() {
+    let fixture = ClassroomFixture::create().await;
+    let coteacher = fixture.create_coteacher().await;
+    let ClassroomFixture { owner, classroom, .. } = &fixture;
+    let mut socket = classroom.connect_display(owner).await;
+
+    join_all((0..20).flat_map(|_| {
+        [
+            owner.post_operation(classroom.build_award(&[classroom.ana_id], 1)),
+            coteacher.post_operation(classroom.build_award(&[classroom.ben_id], 2)),
+        ]
+    }))
+    .await;
+
+    socket.wait_for_json(|state| get_field_values(&state["students"], "earnedPoints") == json!([20, 40])).await;
 }
 
 #[tokio::test]

@@ -1,5 +1,7 @@
 //! The read-only display, which anyone with a class's display token can see.
 
+mod content;
+
 use axum::{
     extract::{
         State,
@@ -12,35 +14,19 @@ use sqlx::{PgConnection, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use self::content::{DisplayContent, DisplayState, find_display_content};
 use crate::{
     auth::Session,
     classrooms::{increment_versions, lock_owned_classroom},
     database::retry_query,
     error::{ApiResult, ErrorCode},
-    events::{ClientSocket, Topic, upgrade_socket},
+    events::{ClientSocket, Delivery, Event, Topic, upgrade_socket},
     extract::{Json, Path},
     secrets::generate_display_token,
     state::AppState,
 };
 
 const CLOSE_CODE_DISPLAY_NOT_FOUND: u16 = 4404;
-
-#[derive(PartialEq, Serialize, ToSchema)]
-pub struct DisplayState {
-    opacity: i32,
-    /// Unarchived students, in creation order.
-    students: Vec<DisplayStudent>,
-    #[serde(skip)]
-    class_id: Uuid,
-}
-
-#[derive(PartialEq, Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-struct DisplayStudent {
-    nickname: String,
-    avatar_id: String,
-    earned_points: i32,
-}
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -70,7 +56,7 @@ pub async fn regenerate_display_token(
 #[utoipa::path(get, path = "/display/{token}", security(()), params(("token" = String, Path)),
     responses((status = OK, body = DisplayState)))]
 pub async fn get_display(State(state): State<AppState>, Path(token): Path<String>) -> ApiResult<Json<DisplayState>> {
-    Ok(Json(require_display_state(&state.pool, &token).await?))
+    Ok(Json(require_display_content(&state.pool, &token).await?.state))
 }
 
 /// Opens a WebSocket that sends the `DisplayState` at once and after each change.
@@ -83,7 +69,7 @@ pub async fn open_display_socket(
     Path(token): Path<String>,
     upgrade: Result<WebSocketUpgrade, WebSocketUpgradeRejection>,
 ) -> ApiResult<Response> {
-    let class_id = require_display_state(&state.pool, &token).await?.class_id;
+    let class_id = require_display_content(&state.pool, &token).await?.class_id;
     Ok(upgrade_socket(upgrade?, state.config.socket_timeout, move |socket| {
         send_display_states(state, socket, class_id, token)
     }))
@@ -103,41 +89,24 @@ async fn send_display_states(
 ) -> anyhow::Result<()> {
     let mut subscription = state.events.subscribe(Topic::Classroom(class_id));
     let mut sent_state = None;
-    while let Some(display_state) = retry_query(|| find_display_state(&state.pool, &token)).await? {
-        if sent_state.as_ref() != Some(&display_state) {
-            socket.send_json(&display_state).await?;
-            sent_state = Some(display_state);
+    while let Some(mut content) = retry_query(|| find_display_content(&state.pool, &token)).await? {
+        if sent_state.as_ref() != Some(&content.state) {
+            socket.send_json(&content.state).await?;
         }
-        socket.wait_for_delivery(&mut subscription).await?;
+        // An award needs no query, unless some other change came before it.
+        while let Delivery::Event(Event::ClassroomChanged(_, Some(totals))) =
+            socket.wait_for_delivery(&mut subscription).await?
+            && totals.version == content.version + 1
+        {
+            content.apply_totals(&totals);
+            socket.send_json(&content.state).await?;
+        }
+        sent_state = Some(content.state);
     }
     socket.close(CLOSE_CODE_DISPLAY_NOT_FOUND, "display_not_found").await
 }
 
-async fn require_display_state(pool: &PgPool, token: &str) -> ApiResult<DisplayState> {
-    let display_state = find_display_state(pool, token).await?;
-    display_state.ok_or_else(|| ErrorCode::DisplayNotFound.with_message("no class has this display token"))
-}
-
-async fn find_display_state(pool: &PgPool, token: &str) -> sqlx::Result<Option<DisplayState>> {
-    // PostgreSQL fails on a NUL in a parameter.
-    if token.contains('\0') {
-        return Ok(None);
-    }
-    // A class without students yields one row, whose student columns are null.
-    let rows = sqlx::query!(
-        r#"SELECT classrooms.id, display_opacity,
-               nickname AS "nickname?", avatar_id AS "avatar_id?", earned_points AS "earned_points?"
-           FROM classrooms LEFT JOIN students ON class_id = classrooms.id AND archived_at IS NULL
-           WHERE display_token = $1 AND deleted_at IS NULL ORDER BY sort_order"#,
-        token,
-    )
-    .fetch_all(pool)
-    .await?;
-    let Some((class_id, opacity)) = rows.first().map(|row| (row.id, row.display_opacity)) else {
-        return Ok(None);
-    };
-    let students = rows.into_iter().filter_map(|row| {
-        Some(DisplayStudent { nickname: row.nickname?, avatar_id: row.avatar_id?, earned_points: row.earned_points? })
-    });
-    Ok(Some(DisplayState { opacity, students: students.collect(), class_id }))
+async fn require_display_content(pool: &PgPool, token: &str) -> ApiResult<DisplayContent> {
+    let content = find_display_content(pool, token).await?;
+    content.ok_or_else(|| ErrorCode::DisplayNotFound.with_message("no class has this display token"))
 }
