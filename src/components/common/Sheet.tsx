@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'r
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/gestures';
 import { useDesignTokens } from '@/context/AppearanceContext';
 import { useModalContentRef } from '@/hooks/useModalContentRef';
 import { radius } from '@/theme/radius';
@@ -49,10 +50,20 @@ export function Sheet({
   const contentRef = useModalContentRef(title);
   const insets = useSafeAreaInsets();
   const [frame, setFrame] = useState({ height: useWindowDimensions().height, resizeCount: 0 });
+  const [openingTime] = useState(() => performance.now());
   const maxHeight = frame.height - insets.top - insets.bottom - spacing.xxl;
 
   const trackFrameHeight = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     if (layout.height !== frame.height) setFrame({ height: layout.height, resizeCount: frame.resizeCount + 1 });
+  };
+
+  const requestClose = (): void => {
+    if (canClose()) sheetRef.current?.hide();
+  };
+
+  // The second tap of a double tap on the sheet's opener lands on the backdrop.
+  const pressBackdrop = (): void => {
+    if (performance.now() - openingTime > DOUBLE_TAP_INTERVAL_MS) requestClose();
   };
 
   useLayoutEffect(() => sheetRef.current?.show(), []);
@@ -67,7 +78,7 @@ export function Sheet({
       drawUnderStatusBar={false}
       overlayColor={colors.scrim}
       defaultOverlayOpacity={1}
-      backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
+      backdropProps={{ 'aria-hidden': true, tabIndex: -1, onPress: pressBackdrop }}
       containerStyle={{ ...styles.sheet, backgroundColor: colors.background }}
       indicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
       ExtraOverlayComponent={<View onLayout={trackFrameHeight} style={styles.frame} />}
@@ -92,12 +103,7 @@ export function Sheet({
                   </AppText>
                 )}
               </View>
-              <IconButton
-                icon="close"
-                label="Close"
-                fill="surfaceMuted"
-                onPress={() => canClose() && sheetRef.current?.hide()}
-              />
+              <IconButton icon="close" label="Close" fill="surfaceMuted" onPress={requestClose} />
             </>
           )}
         </View>

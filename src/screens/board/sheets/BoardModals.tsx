@@ -4,6 +4,7 @@ import { AwardSheet } from '@/components/award/AwardSheet';
 import { BehaviourSheet } from '@/components/award/BehaviourSheet';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { GoalSheet } from '@/components/goal/GoalSheet';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/gestures';
 import { getIndividualRecipient } from '@/domain/awards';
 
 import { HistorySheet } from '../history/HistorySheet';
@@ -11,9 +12,6 @@ import { ShortcutsDialog } from '../keyboard/ShortcutsDialog';
 import type { BoardController } from '../useBoardController';
 import { ClassroomMenuSheet } from './ClassroomMenuSheet';
 import { StudentLinks } from './StudentLinks';
-
-/** Longer than a double tap, whose second tap would otherwise award the student under the sheet. */
-const PIN_CLOSE_DELAY_MS = 350;
 
 /** Renders the sheet or dialog that `board.modal` names. */
 export function BoardModals({ board }: { board: BoardController }): ReactNode {
@@ -40,7 +38,8 @@ export function BoardModals({ board }: { board: BoardController }): ReactNode {
           title="Quick award"
           subtitle="Pin a behaviour. Each tap on a student then gives it."
           selectedBehaviourId={board.pinnedBehaviour?.id}
-          closeDelayMs={PIN_CLOSE_DELAY_MS}
+          // The second tap of a double tap would otherwise award the student under the sheet.
+          closeDelayMs={DOUBLE_TAP_INTERVAL_MS}
           onPick={board.pinBehaviour}
           onClose={closeModal}
         />
