@@ -12,3 +12,12 @@ test('the controls of an inactive tab cannot take the focus', async ({ page, tea
 
   await expect(newClassButton).not.toBeFocused();
 });
+
+test('a reload on a class’s screen keeps the way back to its board', async ({ page, teacher }) => {
+  const classroom = await createClassroom(teacher);
+  await openSignedIn(page, teacher, `/classes/${classroom.id}/groups`);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page).toHaveURL(`/classes/${classroom.id}`);
+});

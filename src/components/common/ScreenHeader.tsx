@@ -1,7 +1,8 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useGoBack } from '@/hooks/useGoBack';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/spacing';
 
 import { AppText } from './AppText';
@@ -18,7 +19,7 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, subtitle, dismissal = 'back', action, inverse }: ScreenHeaderProps): ReactNode {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const route = useRoute();
   // `canGoBack()` is stale in the render that restores a link after sign-in.
   const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === route.key);
@@ -34,7 +35,7 @@ export function ScreenHeader({ title, subtitle, dismissal = 'back', action, inve
             icon={dismissal === 'back' ? 'chevron-back' : 'close'}
             label={dismissal === 'back' ? 'Back' : 'Close'}
             color={color}
-            onPress={() => navigation.goBack()}
+            onPress={goBack}
             style={styles.dismissButton}
           />
         )}

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Tag } from '@/components/common/Tag';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { spacing } from '@/theme/spacing';
 
@@ -12,7 +12,7 @@ import type { PresentOptions } from './usePresentOptions';
 
 /** The teacher's corner of the screen. */
 export function PresentControls({ options }: { options: PresentOptions }): ReactNode {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { isOffline } = useSyncStatus();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -20,7 +20,7 @@ export function PresentControls({ options }: { options: PresentOptions }): React
     <View style={styles.controls}>
       {isOffline && <Tag icon="cloud-offline-outline" label="Offline – will sync" />}
       <IconButton icon="options-outline" label="Board options" fill="surface" onPress={() => setIsSheetOpen(true)} />
-      <IconButton icon="close" label="Stop presenting" fill="surface" onPress={() => navigation.goBack()} />
+      <IconButton icon="close" label="Stop presenting" fill="surface" onPress={goBack} />
       {isSheetOpen && <PresentOptionsSheet options={options} onClose={() => setIsSheetOpen(false)} />}
     </View>
   );

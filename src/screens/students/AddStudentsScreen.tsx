@@ -13,6 +13,7 @@ import { getActiveStudents } from '@/domain/students';
 import type { OperationInput } from '@/domain/types';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useEnqueueOperations } from '@/hooks/useEnqueueOperations';
+import { useGoBack } from '@/hooks/useGoBack';
 import type { ClassroomScreenProps } from '@/navigation/routes';
 import { createId } from '@/services/ids';
 
@@ -24,7 +25,8 @@ import { SkippedLines } from './SkippedLines';
 /** More than a class holds, so that a list just over the limit can be trimmed here, but not a whole school's. */
 const MAX_PREVIEW_COUNT = 100;
 
-export function AddStudentsScreen({ classroom, navigation }: ClassroomScreenProps<'AddStudents'>): ReactNode {
+export function AddStudentsScreen({ classroom }: ClassroomScreenProps<'AddStudents'>): ReactNode {
+  const goBack = useGoBack();
   const enqueueOperations = useEnqueueOperations();
   const [text, setText] = useState('');
   const [options, setOptions] = useState<RosterOptions>({});
@@ -62,7 +64,7 @@ export function AddStudentsScreen({ classroom, navigation }: ClassroomScreenProp
     // The screen stays tappable while it slides away, and must not add the list again.
     changeText('');
     allowLeaving();
-    navigation.goBack();
+    goBack();
   };
 
   return (

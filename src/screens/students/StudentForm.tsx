@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { pick } from 'es-toolkit';
 import { FormikProvider, useFormik } from 'formik';
 import { useRef, useState, type ReactNode } from 'react';
@@ -19,6 +18,7 @@ import { cleanText } from '@/domain/text';
 import type { Classroom, Student } from '@/domain/types';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useEnqueueOperations } from '@/hooks/useEnqueueOperations';
+import { useGoBack } from '@/hooks/useGoBack';
 import { spacing } from '@/theme/spacing';
 
 import { AvatarPicker } from './AvatarPicker';
@@ -26,7 +26,7 @@ import { GroupPicker } from './GroupPicker';
 import { NicknameField } from './NicknameField';
 
 export function StudentForm({ classroom, student }: { classroom: Classroom; student: Student }): ReactNode {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const enqueueOperations = useEnqueueOperations();
   const showToast = useShowToast();
   const scrollRef = useRef<ScrollView>(null);
@@ -41,7 +41,7 @@ export function StudentForm({ classroom, student }: { classroom: Classroom; stud
       const changes = getChangedFields(initialValues, { ...values, nickname: cleanText(values.nickname), groupId });
       if (changes) enqueueOperations({ ...update, ...changes });
       allowLeaving();
-      navigation.goBack();
+      goBack();
     },
   });
   const { nickname, avatarId } = form.values;
@@ -63,7 +63,7 @@ export function StudentForm({ classroom, student }: { classroom: Classroom; stud
   const deleteStudent = (): void => {
     setIsConfirmingDeletion(false);
     allowLeaving();
-    navigation.goBack();
+    goBack();
     enqueueOperations({ ...update, archived: true });
     showToast(`${student.nickname} deleted`);
   };
