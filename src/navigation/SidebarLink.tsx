@@ -18,8 +18,10 @@ interface SidebarLinkProps {
 }
 
 export function SidebarLink({ label, icon, points, isActive, onPress }: SidebarLinkProps): ReactNode {
-  const { colors } = useDesignTokens();
+  const { colors, textScale } = useDesignTokens();
   const color = isActive ? 'primary' : 'text';
+  // With larger text beside the points, a second line would start in the middle of a word.
+  const isSingleLine = points !== undefined && textScale > 1.2;
 
   return (
     <Touchable
@@ -29,7 +31,7 @@ export function SidebarLink({ label, icon, points, isActive, onPress }: SidebarL
       style={[styles.link, isActive && { backgroundColor: colors.primaryContainer }]}
     >
       <View style={styles.icon}>{icon && <Icon name={icon} size={22} color={color} />}</View>
-      <AppText bold={isActive} color={color} numberOfLines={2} style={styles.label}>
+      <AppText bold={isActive} color={color} numberOfLines={isSingleLine ? 1 : 2} style={styles.label}>
         {label}
       </AppText>
       {points !== undefined && (

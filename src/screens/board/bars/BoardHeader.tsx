@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { PointsLabel } from '@/components/common/PointsLabel';
+import { useDesignTokens } from '@/context/AppearanceContext';
 import { formatShortDate } from '@/domain/dates';
 import { formatCount } from '@/domain/formatCount';
 import { getTotalEarnedPoints } from '@/domain/points';
@@ -56,10 +57,13 @@ function AttendanceHeader({ board, inlineStrip }: BoardHeaderProps): ReactNode {
 
 function ClassroomHeader({ board, layout, inlineStrip }: BoardHeaderProps): ReactNode {
   const navigation = useNavigation();
+  const { textScale } = useDesignTokens();
   const { classroom, openModal } = board;
   const totalPoints = getTotalEarnedPoints(classroom);
   const isHeadline = countCharacters(classroom.name) <= MAX_HEADLINE_LENGTH;
   const longNameVariant = layout.isSpacious ? 'title' : 'label';
+  // With larger text, a second line would start in the middle of a word.
+  const isSingleLine = isHeadline || layout.isSpacious || textScale > 1.2;
 
   return (
     <>
@@ -70,7 +74,7 @@ function ClassroomHeader({ board, layout, inlineStrip }: BoardHeaderProps): Reac
         role="heading"
         aria-level={1}
         variant={isHeadline ? 'headline' : longNameVariant}
-        numberOfLines={isHeadline || layout.isSpacious ? 1 : 2}
+        numberOfLines={isSingleLine ? 1 : 2}
         style={[styles.title, layout.hasInlineStrip && styles.titleBesideStrip]}
       >
         {classroom.name}
