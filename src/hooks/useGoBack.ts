@@ -1,6 +1,6 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 
-/** Returns a function that leaves the screen. One of a class that was opened by a link or a reload leads to its board. */
+/** Returns a function that leaves the screen. After a link or a reload, a screen with a `classId` leads to its board. */
 export function useGoBack(): () => void {
   const navigation = useNavigation();
   // Only a route that came from a link has a `path`.

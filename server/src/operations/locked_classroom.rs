@@ -26,11 +26,12 @@ pub struct LockedClassroom {
     pub version: i64,
     /// How many operations changed the class.
     pub change_count: usize,
+    /// Spares the class's displays a query, if that award was its only change.
     pub last_award_totals: Option<AwardTotals>,
 }
 
 /// Locks those of `class_ids` that the teacher belongs to, or all of the teacher's classes for `None`.
-/// Restorable classes are included. Call `finish_classrooms` before the commit.
+/// Restorable classes are included. Call `finalize_changes` before the commit.
 pub async fn lock_classrooms(
     connection: &mut PgConnection,
     teacher_id: Uuid,
@@ -69,7 +70,7 @@ pub async fn lock_classrooms(
 }
 
 /// Restores the `version` of each unchanged class. Returns the events to publish after the commit.
-pub async fn finish_classrooms(
+pub async fn finalize_changes(
     connection: &mut PgConnection,
     classrooms: HashMap<Uuid, LockedClassroom>,
 ) -> sqlx::Result<Vec<Event>> {

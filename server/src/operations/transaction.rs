@@ -4,7 +4,7 @@ use sqlx::{Connection, PgConnection};
 
 use super::{
     actor::{Actor, lock_actor},
-    locked_classroom::finish_classrooms,
+    locked_classroom::finalize_changes,
     operation::{Change, ReceivedOperation, TeacherChange},
     results::{OperationResult, get_recorded_outcome, record_rejection},
 };
@@ -92,7 +92,7 @@ async fn attempt_transaction(
         results.push(OperationResult::new(operation.sent_client_id.clone(), outcome));
     }
 
-    let mut events = finish_classrooms(&mut transaction, actor.classrooms).await?;
+    let mut events = finalize_changes(&mut transaction, actor.classrooms).await?;
     if actor.is_teacher_changed {
         events.push(Event::SyncRequired(actor.teacher_id));
     }
